@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+const DATABASE_TESTS = ['{apps/server,tests}/**/*.db.test.ts'];
+const slow = { testTimeout: 120_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{packages,apps}/*/src/**/*.test.ts', 'tests/command/*.test.ts'],
+          exclude: DATABASE_TESTS,
+          ...slow,
+        },
+      },
+      { test: { name: 'embedded', include: DATABASE_TESTS, ...slow } },
+      { test: { name: 'postgres', include: DATABASE_TESTS, ...slow } },
+      { test: { name: 'chromium', include: ['tests/{acceptance,e2e}/**/*.test.ts'], ...slow } },
+    ],
+  },
+});
