@@ -1,0 +1,21 @@
+import { field } from '@trades/kernel';
+import type { Trade } from '../company/company';
+
+/** Codes of UN/ECE Recommendation 20, which e-invoices require. */
+export const UNITS = ['H87', 'HUR', 'MTR', 'MTK', 'MTQ', 'LS', 'LTR', 'KGM', 'DAY', 'KMT', 'SET', 'C62'] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const unitField = field.oneOf(...UNITS);
+export const quantityField = field.decimal(4, { min: -1e9, max: 1e9 });
+
+const USUAL_UNITS: Record<Trade, Unit[]> = {
+  electrician: ['H87', 'MTR', 'HUR'],
+  painter: ['MTK', 'MTR', 'HUR', 'LTR'],
+  plumbing_heating: ['H87', 'MTR', 'HUR', 'SET'],
+  roofer: ['MTK', 'MTR', 'H87', 'HUR'],
+  other: ['H87', 'HUR'],
+};
+
+/** Every unit, those of the company's trades first. The first is the default of a new line. */
+export const unitsFor = (trades: Trade[]) =>
+  [...new Set([...trades.flatMap((trade) => USUAL_UNITS[trade]), ...UNITS])] as [Unit, ...Unit[]];

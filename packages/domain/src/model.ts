@@ -1,0 +1,45 @@
+import type { Model } from '@trades/kernel';
+import { company } from './company/company';
+import { customer } from './customers/customer';
+import { invoicing } from './invoicing/model';
+import { measurement, measurementRow } from './measurements/measurement';
+import { assignment } from './planning/assignment';
+import { project } from './projects/project';
+import { task } from './projects/task';
+import { report, reportItem } from './reports/report';
+import { signature } from './reports/signature';
+import { changeMember } from './team/change-member';
+import { user } from './team/user';
+import { clockIn, clockOut } from './time/clock';
+import { decideCorrection, timeCorrection } from './time/correction';
+import { approveTime, rejectTime, reopenTime } from './time/decide';
+import { timeEntry } from './time/time-entry';
+
+export const model: Model = {
+  entities: [
+    company,
+    user,
+    customer,
+    project,
+    task,
+    assignment,
+    timeEntry,
+    timeCorrection,
+    report,
+    reportItem,
+    signature,
+    measurement,
+    measurementRow,
+    ...invoicing.entities,
+  ],
+  commands: [
+    changeMember,
+    clockIn,
+    clockOut,
+    approveTime,
+    rejectTime,
+    reopenTime,
+    decideCorrection,
+    ...invoicing.commands,
+  ],
+};

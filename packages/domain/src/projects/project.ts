@@ -1,0 +1,31 @@
+import { entity, field, initially, isAdmin, optional, type Row, refuse } from '@trades/kernel';
+
+export const PROJECT_STATUSES = ['planned', 'active', 'done', 'archived'] as const;
+
+export const project = entity('projects', {
+  fields: {
+    customerId: field.ref('customers', 'archive'),
+    title: field.name(160),
+    siteAddress: field.text(240),
+    /** The scope of work, which the crew reads. */
+    description: field.text(8000),
+    status: initially('planned', field.oneOf(...PROJECT_STATUSES)),
+    startDate: optional(field.date()),
+    endDate: optional(field.date()),
+  },
+  workerSees: { granted: 'id' },
+  grants: { scope: 'customerId', to: 'holders' },
+  together: [['startDate', 'endDate']],
+  edit: {
+    fields: ['customerId', 'title', 'siteAddress', 'description', 'status', 'startDate', 'endDate'],
+    createWith: [],
+    deletable: true,
+    allow: isAdmin,
+  },
+  archive: { status: 'archived' },
+  check({ startDate, endDate }) {
+    if (startDate && endDate && endDate < startDate) refuse('project.endsBeforeStart', { fields: ['endDate'] });
+  },
+});
+
+export type Project = Row<typeof project>;

@@ -1,0 +1,25 @@
+import { entity, field, isAdmin, optional, type Row } from '@trades/kernel';
+
+export const task = entity('tasks', {
+  fields: {
+    projectId: field.ref('projects', 'cascade'),
+    title: field.name(240),
+    assigneeId: optional(field.ref('users', 'clear')),
+    dueDate: optional(field.date()),
+    done: field.bool(),
+  },
+  workerSees: { granted: 'projectId' },
+  grants: { scope: 'projectId', to: 'assigneeId' },
+  edit: {
+    fields: ['title', 'assigneeId', 'dueDate', 'done'],
+    createWith: ['projectId'],
+    deletable: true,
+    // Assigning grants the project, so it stays with the office.
+    allow: (actor, row, { kind, fields }) =>
+      isAdmin(actor) ||
+      (kind === 'create' && row.assigneeId === null) ||
+      (kind === 'patch' && fields.every((name) => name === 'done')),
+  },
+});
+
+export type Task = Row<typeof task>;
