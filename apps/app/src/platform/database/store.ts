@@ -1,0 +1,59 @@
+import { appSchema, Database, Model, tableSchema } from '@nozbe/watermelondb';
+import type { Entity } from '@trades/kernel';
+import { DEVICE_ENTITIES, type DeviceStore, type Query, type StoredRow } from '@trades/sync/device';
+import { sqliteAdapter } from './adapter';
+import { columnsOf, toRow } from './columns';
+import type { SqliteDriver } from './driver';
+import { migrate, tableSpec } from './migrate';
+import { toClauses, toStatement } from './statements';
+
+export interface Store extends DeviceStore {
+  count<E extends Entity>(entity: E, where?: Query<E>['where']): Promise<number>;
+  /** `listener` is told the names of the entities that each write changed. */
+  observe(listener: (entityNames: Set<string>) => void): () => void;
+}
+
+/**
+ * The device's database. Rows are read and written as plain records: WatermelonDB keeps every
+ * model that it has made in memory for good, which a phone cannot afford on a first sync.
+ */
+export async function openStore(driver: SqliteDriver, ownEntities: readonly Entity[]): Promise<Store> {
+  const entities = [...ownEntities, ...DEVICE_ENTITIES];
+  await driver.execAsync('pragma journal_mode = wal; pragma synchronous = full');
+  await migrate(driver, entities);
+
+  const schema = appSchema({ version: 1, tables: entities.map((entity) => tableSchema(tableSpec(entity))) });
+  const database = new Database({
+    adapter: sqliteAdapter(driver, schema),
+    modelClasses: entities.map(({ name }) => Object.assign(class extends Model {}, { table: name })),
+  });
+  const find = <E extends Entity>(entity: E, query: Query<E>) =>
+    database.get(entity.name).query(toClauses(query as Query));
+  const listeners = new Set<(entityNames: Set<string>) => void>();
+
+  return {
+    async select<E extends Entity>(entity: E, query: Query<E>) {
+      const columns = columnsOf(entity);
+      const raws = await find(entity, query).unsafeFetchRaw();
+      return raws.map((raw) => toRow(columns, raw) as StoredRow<E>);
+    },
+
+    count: (entity, where) => find(entity, { where }).fetchCount(),
+
+    async write(changes) {
+      const changed = new Set<string>();
+      const sqls = changes.flatMap((change) => {
+        const statement = toStatement(change);
+        if (statement) changed.add(change.entity.name);
+        return statement ? [statement] : [];
+      });
+      await database.adapter.unsafeExecute({ sqls });
+      for (const listener of listeners) listener(changed);
+    },
+
+    observe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,125 @@
+import {
+  type Actor,
+  type Changes,
+  type Command,
+  type Creation,
+  type Entity,
+  type Model,
+  type Patch,
+  refuse,
+} from '@trades/kernel';
+import pLimit from 'p-limit';
+import type * as z from 'zod';
+import { groupOf } from '../lookup';
+import type { Operation } from '../protocol';
+import { parseOrRefuse, validChanges } from '../validate';
+import { planEnqueue } from './enqueue';
+import { type Connection, Exchange, type Transport } from './exchange';
+import { Replica } from './replica';
+import type { DeviceStore } from './store';
+import type { OutboxItem, Progress } from './tables';
+
+export interface DeviceSetup {
+  model: Model;
+  store: DeviceStore;
+  transport: Transport;
+  /** The role holds only until the first pull. */
+  actor: Actor;
+  nowMs(): number;
+  newId(): string;
+}
+
+export interface DeviceState extends Pick<Progress, 'download' | 'syncedAt'> {
+  actor: Actor;
+  /** Absent until the first exchange has ended. */
+  connection?: Connection;
+  /** What is waiting or was rejected, oldest first. */
+  outbox: readonly OutboxItem[];
+}
+
+type Intent<Each = Operation> = Each extends unknown ? Omit<Each, 'id' | 'at'> : never;
+
+export type Device = Awaited<ReturnType<typeof openDevice>>;
+
+/**
+ * Each write resolves once it is stored on the device, and throws a `Refusal` if a rule forbids it.
+ * None waits for the network.
+ */
+export async function openDevice({ model, store, transport, actor, nowMs, newId }: DeviceSetup) {
+  const now = () => new Date(nowMs()).toISOString();
+  const listeners = new Set<() => void>();
+  const replica = await Replica.open(model, store, { id: newId(), role: actor.role }, () => publish());
+  const exchange = new Exchange(replica, store, transport, now);
+  const oneRoundAtATime = pLimit(1);
+  let state: DeviceState = { actor, outbox: [], download: null, syncedAt: null };
+
+  function publish(connection = state.connection): void {
+    const { role, download, syncedAt } = replica.progress;
+    const current = role === state.actor.role ? state.actor : { ...actor, role };
+    state = { actor: current, connection, outbox: replica.items, download, syncedAt };
+    for (const listener of listeners) listener();
+  }
+
+  const plan = (intent: Intent) =>
+    planEnqueue(model, store, state.actor, { ...intent, id: newId(), at: now() }, replica.lastPosition + 1);
+
+  const rejected = (id: string) => replica.items.find((item) => item.id === id && item.state === 'rejected');
+
+  publish();
+  await exchange.trimJournal();
+
+  return {
+    newId,
+    now,
+    getState: () => state,
+
+    subscribe(listener: () => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    async create<E extends Entity>(entity: E, given: Creation<E>, rowId = newId()): Promise<string> {
+      await replica.step(() =>
+        plan({ kind: 'create', entity: entity.name, rowId, values: validChanges(entity, given) }),
+      );
+      return rowId;
+    },
+
+    /** Sends the fields that differ from the device's row, with those that go together with them. */
+    patch: <E extends Entity>(entity: E, rowId: string, given: Patch<E>) =>
+      replica.step(async () => {
+        const [row] = await store.select(entity as Entity, { where: { id: rowId } });
+        if (!row) refuse('record.missing', { entity: entity.name });
+        const wanted: Changes = { ...row, ...validChanges(entity, given) };
+        const changed = Object.keys(given).filter((key) => JSON.stringify(wanted[key]) !== JSON.stringify(row[key]));
+        if (changed.length === 0) return {};
+        const values = Object.fromEntries(
+          changed.flatMap((key) => groupOf(entity, key)).map((key) => [key, wanted[key]]),
+        );
+        return plan({ kind: 'patch', entity: entity.name, rowId, values, seenSeq: row.seq });
+      }),
+
+    delete: (entity: Entity, rowId: string) => replica.step(() => plan({ kind: 'delete', entity: entity.name, rowId })),
+
+    run: <Input extends z.ZodType<Changes>>({ name, input }: Command<Input>, given: z.input<Input>) =>
+      replica.step(() => plan({ kind: 'command', name, input: parseOrRefuse(input, given) })),
+
+    /** Forgets a rejected operation. A waiting one cannot be taken back, since the server may have it. */
+    discard: (id: string) => replica.step(() => ({ droppedIds: rejected(id) ? [id] : [] })),
+
+    /** Queues a rejected operation anew, for when what stood in its way has been put right. */
+    retry: (id: string) =>
+      replica.step(async () => {
+        const item = rejected(id);
+        return item ? { ...(await plan(item.operation)), droppedIds: [id] } : {};
+      }),
+
+    /** Throws only if the device's own store fails. */
+    sync: () =>
+      oneRoundAtATime(async () => {
+        const connection = await exchange.run();
+        publish(connection);
+        return connection;
+      }),
+  };
+}
