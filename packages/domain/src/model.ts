@@ -9,6 +9,7 @@ import { task } from './projects/task';
 import { report, reportItem } from './reports/report';
 import { signature } from './reports/signature';
 import { changeMember } from './team/change-member';
+import { invitation } from './team/invitation';
 import { user } from './team/user';
 import { clockIn, clockOut } from './time/clock';
 import { decideCorrection, timeCorrection } from './time/correction';
@@ -19,6 +20,7 @@ export const model: Model = {
   entities: [
     company,
     user,
+    invitation,
     customer,
     project,
     task,
