@@ -114,10 +114,9 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
         return item ? { ...(await plan(item.operation)), droppedIds: [id] } : {};
       }),
 
-    /** Throws only if the device's own store fails. */
     sync: () =>
       oneRoundAtATime(async () => {
-        const connection = await exchange.run();
+        const connection = await exchange.run().catch((): Connection => 'storageFailed');
         publish(connection);
         return connection;
       }),

@@ -27,7 +27,8 @@ export interface Transport {
 }
 
 /** How the last exchange with the server ended. `trouble` means that it answered, but could not serve. */
-export type Connection = 'online' | 'offline' | 'trouble' | 'signedOut' | 'deactivated' | 'upgradeNeeded';
+export type Connection =
+  'online' | 'offline' | 'trouble' | 'signedOut' | 'deactivated' | 'upgradeNeeded' | 'storageFailed';
 
 type Failure = Exclude<Connection, 'online'> | 'historyLost' | 'tooLarge';
 
@@ -52,7 +53,7 @@ async function ask<Schema extends z.ZodType<object>>(answering: Promise<Answer>,
   return FAILURES[answer.status] ?? NAMED_FAILURES[reason] ?? 'trouble';
 }
 
-/** One round of sync: empties the outbox, then pulls until nothing is left. */
+/** One round of sync: empties the outbox, then pulls until nothing is left. Throws only if the store does. */
 export class Exchange {
   constructor(
     private readonly replica: Replica,

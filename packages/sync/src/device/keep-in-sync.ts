@@ -8,14 +8,14 @@ const RETRY_MAX_MS = 60_000;
  * Syncs now, after each local write, on each `nudge` (the server's word, the network's return),
  * and with capped backoff after a failure.
  */
-export function keepInSync(device: Pick<Device, 'sync' | 'subscribe' | 'getState'>, onFault: (error: unknown) => void) {
+export function keepInSync(device: Pick<Device, 'sync' | 'subscribe' | 'getState'>) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let phase: 'idle' | 'syncing' | 'nudged' | 'stopped' = 'idle';
   let failures = 0;
   let newestPosition = 0;
 
   async function round(): Promise<void> {
-    const connection = await device.sync().catch(onFault);
+    const connection = await device.sync();
     if (phase === 'stopped') return;
     failures = connection === 'online' ? 0 : failures + 1;
     // Jitter keeps a whole crew's phones from coming back at the same instant.

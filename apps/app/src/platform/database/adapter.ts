@@ -8,7 +8,7 @@ import { inTransaction, type SqliteDriver, type Statement } from './driver';
  * The part of WatermelonDB's adapter that the store uses, on any SQLite. The stock adapters need
  * native code of their own, or, in a browser, report a write before it is stored.
  */
-export function sqliteAdapter(driver: SqliteDriver, schema: AppSchema): DatabaseAdapter {
+export function sqliteAdapter(driver: SqliteDriver, schema: AppSchema) {
   // There is one connection, so a read must not slip into an open transaction.
   const oneAtATime = pLimit(1);
   function answer<Value>(callback: ResultCallback<Value>, work: () => Promise<Value>): void {
@@ -33,5 +33,5 @@ export function sqliteAdapter(driver: SqliteDriver, schema: AppSchema): Database
         }),
       ),
   };
-  return adapter as DatabaseAdapter;
+  return { adapter: adapter as DatabaseAdapter, close: () => oneAtATime(() => driver.closeAsync()) };
 }

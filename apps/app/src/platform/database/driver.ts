@@ -6,6 +6,7 @@ export interface SqliteDriver {
   execAsync(sql: string): Promise<unknown>;
   runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;
   getAllAsync<Shape>(sql: string): Promise<Shape[]>;
+  closeAsync(): Promise<void>;
 }
 
 export async function inTransaction(driver: SqliteDriver, work: () => Promise<void>): Promise<void> {

@@ -11,6 +11,8 @@ export interface Store extends DeviceStore {
   count<E extends Entity>(entity: E, where?: Query<E>['where']): Promise<number>;
   /** `listener` is told the names of the entities that each write changed. */
   observe(listener: (entityNames: Set<string>) => void): () => void;
+  /** Lets the reads and writes that are under way finish first. */
+  close(): Promise<void>;
 }
 
 /**
@@ -23,8 +25,9 @@ export async function openStore(driver: SqliteDriver, ownEntities: readonly Enti
   await migrate(driver, entities);
 
   const schema = appSchema({ version: 1, tables: entities.map((entity) => tableSchema(tableSpec(entity))) });
+  const { adapter, close } = sqliteAdapter(driver, schema);
   const database = new Database({
-    adapter: sqliteAdapter(driver, schema),
+    adapter,
     modelClasses: entities.map(({ name }) => Object.assign(class extends Model {}, { table: name })),
   });
   const find = <E extends Entity>(entity: E, query: Query<E>) =>
@@ -32,6 +35,8 @@ export async function openStore(driver: SqliteDriver, ownEntities: readonly Enti
   const listeners = new Set<(entityNames: Set<string>) => void>();
 
   return {
+    close,
+
     async select<E extends Entity>(entity: E, query: Query<E>) {
       const columns = columnsOf(entity);
       const raws = await find(entity, query).unsafeFetchRaw();

@@ -3,11 +3,13 @@ import type { Actor } from '@trades/kernel';
 import type { Device, DeviceState } from '@trades/sync/device';
 import { createContext, useSyncExternalStore } from 'react';
 import type { Store } from '../database/store';
+import type { Client } from '../server/client';
 import { useRequired } from './use-required';
 
 export interface OpenDevice {
   device: Device;
   store: Store;
+  client: Client;
   syncNow(): void;
 }
 
@@ -18,6 +20,9 @@ export const useOpenDevice = (): OpenDevice => useRequired(DeviceContext);
 
 /** The one way for a screen to write. */
 export const useDevice = (): Device => useOpenDevice().device;
+
+/** For what only the server can do. Everything else goes through the device, and so works offline. */
+export const useClient = (): Client => useOpenDevice().client;
 
 export const useCompany = (): Company => useRequired(CompanyContext);
 

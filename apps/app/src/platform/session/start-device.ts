@@ -1,0 +1,51 @@
+import { model } from '@trades/domain/model';
+import { keepInSync, openDevice } from '@trades/sync/device';
+import { getRandomValues } from 'expo-crypto';
+import { addNetworkStateListener } from 'expo-network';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { AppState } from 'react-native';
+import { v5, v7 } from 'uuid';
+import { observeQueries } from '../database/query-cache';
+import { openStore } from '../database/store';
+import type { Client } from '../server/client';
+import { listenForChanges } from '../server/live-updates';
+import type { StoredAccount } from './stored-account';
+
+export type RunningDevice = Awaited<ReturnType<typeof startDevice>>;
+
+/** Opens the account's own database, and keeps it in step with the server until it is stopped. */
+export async function startDevice({ server, companyId, userId, role }: StoredAccount, client: Client) {
+  // Hashed, because a browser's database path holds 64 characters at most.
+  const name = `${v5(`${server}/${companyId}/${userId}`, v5.URL)}.db`;
+  const store = await openStore(await openDatabaseAsync(name), model.entities);
+  const device = await openDevice({
+    model,
+    store,
+    transport: client.transport,
+    actor: { companyId, userId, role },
+    nowMs: () => Date.now(),
+    newId: () => v7({ random: getRandomValues(new Uint8Array(16)) }),
+  });
+
+  const loop = keepInSync(device);
+  const stopListening = listenForChanges(client, device, loop.nudge);
+  const wakers = [
+    addNetworkStateListener(loop.nudge),
+    AppState.addEventListener('change', (state) => state === 'active' && loop.nudge()),
+  ];
+
+  return {
+    device,
+    store,
+    queries: observeQueries(store),
+    syncNow: loop.nudge,
+    /** With `forget`, the company's data leaves the device too, unless it holds work that exists nowhere else. */
+    async stop({ forget }: { forget: boolean }): Promise<void> {
+      for (const waker of wakers) waker.remove();
+      stopListening();
+      loop.stop();
+      await store.close();
+      if (forget && device.getState().outbox.length === 0) await deleteDatabaseAsync(name);
+    },
+  };
+}
