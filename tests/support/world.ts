@@ -35,8 +35,8 @@ export async function createWorld(db, { newId = v7, ...options } = {}) {
   );
 
   async function serve(phone, verb, request) {
-    const { role, active } = await server.read(companyId).get(user, phone.userId);
-    const caller = { companyId, userId: phone.userId, role, active };
+    const { role, active, wasAdmin } = await server.read(companyId).get(user, phone.userId);
+    const caller = { companyId, userId: phone.userId, role, active, wasAdmin };
     try {
       const parsed = (verb === 'push' ? pushRequest : pullRequest).parse(JSON.parse(JSON.stringify(request)));
       const text = JSON.stringify(await server[verb](caller, parsed));

@@ -46,7 +46,8 @@ create table users (
   name text not null,
   email text,
   role text not null,
-  active boolean not null
+  active boolean not null,
+  was_admin boolean not null
 );
 
 create table customers (

@@ -7,6 +7,8 @@ export const user = entity('users', {
     email: adminOnly(optional(field.format(emailAddress))),
     role: field.oneOf(...ROLES),
     active: initially(true, field.bool()),
+    /** Such a worker once had every project, and may still hand in work on any of them. */
+    wasAdmin: adminOnly(field.bool()),
   },
   workerSees: 'all',
   edit: { fields: ['name'], allow: (actor, row) => isAdmin(actor) || row.id === actor.userId },

@@ -6,6 +6,8 @@ import type { Commit } from './commit';
 /** Who is asking, as the database says now. */
 export interface Caller extends Actor {
   active: boolean;
+  /** A former admin once had every project. */
+  wasAdmin: boolean;
 }
 
 export interface ServerContext extends Context, Commit {

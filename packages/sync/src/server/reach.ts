@@ -1,15 +1,16 @@
-import { type Actor, type Entity, type Model, type Row, refuse } from '@trades/kernel';
+import { type Entity, type Model, type Row, refuse } from '@trades/kernel';
 import { sql } from 'drizzle-orm';
 import { entityNamed } from '../lookup';
 import type { Effect, Workspace } from '../workspace';
 import { type Database, query } from './database';
+import type { Caller } from './parts';
 import { referencesIn } from './references';
 
 /**
  * The rows that a worker may write or point at: those they see, and those they once saw, since a
  * phone can hand in work long after its project was given to someone else.
  */
-export async function workerReach(model: Model, db: Database, tx: Workspace, actor: Actor) {
+export async function workerReach(model: Model, db: Database, tx: Workspace, actor: Caller) {
   const everGranted = await query<{ id: string }>(
     db,
     sql`select scope_id as id from sync_access where company_id = ${actor.companyId} and user_id = ${actor.userId}`,
@@ -19,7 +20,8 @@ export async function workerReach(model: Model, db: Database, tx: Workspace, act
   function check({ workerSees: sees }: Entity, row: Row | undefined): void {
     if (sees === 'none') refuse('access.denied');
     if (sees === 'all' || !row) return;
-    if (!('own' in sees ? row[sees.own] === actor.userId : scopes.has(row[sees.granted]))) refuse('access.denied');
+    const reached = 'own' in sees ? row[sees.own] === actor.userId : actor.wasAdmin || scopes.has(row[sees.granted]);
+    if (!reached) refuse('access.denied');
   }
 
   const checkRow = async (entity: Entity, id: string) => check(entity, (await tx.slot(entity, id))?.row);
