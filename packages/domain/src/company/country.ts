@@ -52,6 +52,8 @@ export const DOCUMENT_PREFIXES = {
   en: { quotePrefix: 'Q', invoicePrefix: 'INV', progressPrefix: 'PI', finalPrefix: 'FI', cancellationPrefix: 'CN' },
 } satisfies Record<Language, Partial<Company>>;
 
+export const hasProfile = (country: string): boolean => country in PROFILES;
+
 /** Nothing for a country without a profile, whose companies name their own rate. */
 export const vatRatesOn = (country: string, date: string): VatRates | undefined =>
   PROFILES[country]?.vat.findLast(({ from }) => from <= date);
