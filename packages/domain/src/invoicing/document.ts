@@ -1,9 +1,15 @@
 import { entity, field, initially, isAdmin, optional, type Row, refuse } from '@trades/kernel';
 import * as z from 'zod';
+import { DOCUMENT_KINDS, headFields, WRITABLE_KINDS } from './fields';
+import { snapshotSchema } from './snapshot';
 
-export const DOCUMENT_KINDS = ['quote', 'invoice', 'progress', 'final', 'cancellation'] as const;
+export const hashField = field.format(z.hash('sha256'));
 
-export const percentField = field.decimal(3, { min: 0, max: 100 });
+const written = {
+  customerId: field.ref('customers', 'archive'),
+  projectId: optional(field.ref('projects', 'archive')),
+  ...headFields,
+};
 
 export function checkDraft({ status }: { status: string }): void {
   if (status !== 'draft') refuse('document.locked');
@@ -12,28 +18,24 @@ export function checkDraft({ status }: { status: string }): void {
 export const document = entity('documents', {
   fields: {
     kind: field.oneOf(...DOCUMENT_KINDS),
-    /** `issuing` exists only on a device, until the server has drawn the number. */
+    /** `issuing` is stored only on a device, until the server has drawn the number. */
     status: initially('draft', field.oneOf('draft', 'issuing', 'issued', 'accepted', 'declined')),
-    customerId: field.ref('customers', 'archive'),
-    projectId: optional(field.ref('projects', 'archive')),
-    /** The issued documents that this one follows from, such as an invoice's quote. */
+    ...written,
+    /** The accepted quote that this bills. */
+    quoteId: optional(field.ref('documents', 'archive')),
+    /** The invoices that this one deducts or cancels. */
     earlierIds: initially([], field.json(z.array(field.id().schema).max(100))),
-    title: field.text(200),
-    intro: field.text(4000),
-    notes: field.text(4000),
-    supplyFrom: optional(field.date()),
-    supplyTo: optional(field.date()),
-    /** Days until an invoice is due or a quote expires. Empty means the customer's or the company's. */
-    termDays: optional(field.int(0, 365)),
-    discountPercent: optional(percentField),
 
+    /** Of what the admin saw when issuing. */
+    contentHash: optional(hashField),
     number: optional(field.name(40)),
     issueDate: optional(field.date()),
+    /** An invoice's last day to be paid, or a quote's to be accepted. */
     dueDate: optional(field.date()),
     gross: optional(field.decimal(2)),
-    snapshot: optional(field.json(z.looseObject({}))),
-    pdfHash: optional(field.name(64)),
-    xmlHash: optional(field.name(64)),
+    snapshot: optional(field.json(snapshotSchema)),
+    pdfHash: optional(hashField),
+    xmlHash: optional(hashField),
   },
   workerSees: 'none',
   together: [
@@ -41,22 +43,22 @@ export const document = entity('documents', {
     ['customerId', 'projectId'],
   ],
   edit: {
-    fields: [
-      'customerId',
-      'projectId',
-      'title',
-      'intro',
-      'notes',
-      'supplyFrom',
-      'supplyTo',
-      'termDays',
-      'discountPercent',
-    ],
+    fields: Object.keys(written) as (keyof typeof written)[],
     createWith: ['kind'],
     deletable: true,
-    allow: isAdmin,
+    allow: (actor, row) => isAdmin(actor) && WRITABLE_KINDS.some((kind) => kind === row.kind),
     guard: checkDraft,
+  },
+  check({ supplyFrom, supplyTo }) {
+    if (supplyFrom && supplyTo && supplyTo < supplyFrom) refuse('document.endsBeforeStart', { fields: ['supplyTo'] });
   },
 });
 
 export type Document = Row<typeof document>;
+
+type SetByIssuing = 'number' | 'issueDate' | 'dueDate' | 'gross' | 'snapshot' | 'pdfHash';
+export type IssuedDocument = Document & { [Key in SetByIssuing]: NonNullable<Document[Key]> };
+
+export const isIssued = (row: Document): row is IssuedDocument => row.number !== null;
+
+export const asIssued = (row: Document): IssuedDocument => (isIssued(row) ? row : refuse('document.notIssued'));

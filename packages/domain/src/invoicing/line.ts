@@ -1,34 +1,13 @@
-import { entity, field, initially, isAdmin, optional, type Row } from '@trades/kernel';
-import { quantityField, unitField } from '../measurements/units';
-import { checkDraft, document, percentField } from './document';
-
-/** Codes of UNTDID 5305: standard, zero rated, exempt, reverse charge, intra-EU, export, outside the scope. */
-export const TAX_CATEGORIES = ['S', 'Z', 'E', 'AE', 'K', 'G', 'O'] as const;
-
-const priceField = field.decimal(6, { min: -1e9, max: 1e9 });
-
-const content = {
-  kind: initially('item', field.oneOf('item', 'heading', 'text', 'optional')),
-  sortKey: field.name(200),
-  /** A position given from outside, such as a tender's. Empty means counted. */
-  position: field.text(30),
-  description: field.text(12_000),
-  quantity: optional(quantityField),
-  unit: unitField,
-  /** Empty is not zero: issuing refuses it. */
-  price: optional(priceField),
-  pricePer: initially('1', field.decimal(4, { min: 0.0001 })),
-  discountPercent: optional(percentField),
-  taxCategory: field.oneOf(...TAX_CATEGORIES),
-  taxPercent: percentField,
-  labourPercent: optional(percentField),
-  cost: optional(priceField),
-};
+import { entity, field, isAdmin, optional, type Row } from '@trades/kernel';
+import { generateKeyBetween } from 'fractional-indexing';
+import { checkDraft, document } from './document';
+import { lineFields } from './fields';
+import { checkTax } from './tax';
 
 export const documentLine = entity('document_lines', {
   fields: {
     documentId: field.ref('documents', 'cascade'),
-    ...content,
+    ...lineFields,
     source: optional(field.oneOf('hours', 'quote_line', 'report_item', 'measurement_row')),
     /** Empty for hours: each of those entries points at this line instead. */
     sourceId: optional(field.id()),
@@ -40,12 +19,21 @@ export const documentLine = entity('document_lines', {
     ['taxCategory', 'taxPercent'],
   ],
   edit: {
-    fields: Object.keys(content) as (keyof typeof content)[],
+    fields: Object.keys(lineFields) as (keyof typeof lineFields)[],
     createWith: ['documentId'],
     deletable: true,
     allow: isAdmin,
     guard: async (row, read) => checkDraft(await read.get(document, row.documentId)),
   },
+  check: checkTax,
 });
 
 export type DocumentLine = Row<typeof documentLine>;
+
+/** Two devices can give two lines the same key, and then the id decides. */
+export const inOrder = (lines: readonly DocumentLine[]): DocumentLine[] =>
+  [...lines].sort((a, b) => ((a.sortKey === b.sortKey ? a.id < b.id : a.sortKey < b.sortKey) ? -1 : 1));
+
+/** The key of a line that follows all of `lines`. */
+export const sortKeyAfter = (lines: readonly DocumentLine[]): string =>
+  generateKeyBetween(inOrder(lines).at(-1)?.sortKey, null);

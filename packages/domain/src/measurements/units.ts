@@ -6,6 +6,8 @@ import type { Language } from '../company/contact';
 export const UNITS = ['H87', 'HUR', 'MTR', 'MTK', 'MTQ', 'LS', 'LTR', 'KGM', 'DAY', 'KMT', 'SET', 'C62'] as const;
 export type Unit = (typeof UNITS)[number];
 
+export const isUnit = (code: string): code is Unit => UNITS.some((unit) => unit === code);
+
 export const unitField = field.oneOf(...UNITS);
 export const quantityField = field.decimal(4, { min: -1e9, max: 1e9 });
 

@@ -1,0 +1,29 @@
+import { entity, field, initially, optional, type Row } from '@trades/kernel';
+import { emailAddress } from '../company/contact';
+
+/** One mailing of an issued document. */
+export const delivery = entity('deliveries', {
+  fields: {
+    documentId: field.ref('documents', 'archive'),
+    recipient: field.format(emailAddress),
+    requestedAt: field.instant(),
+    /** `accepted` is by the company's mail server. An `unknown` one may have gone out, so only a person resends it. */
+    state: initially('queued', field.oneOf('queued', 'retrying', 'accepted', 'failed', 'unknown')),
+    /** Why it has not been accepted, as the reason of a refusal. */
+    cause: optional(field.name(60)),
+    /** The mail server's own words. */
+    answer: field.text(500),
+    attempts: initially(0, field.int(0, 1000)),
+    attemptedAt: optional(field.instant()),
+    /** Set while the server talks to the mail server. Finding it set shows that an attempt was cut off. */
+    inFlight: field.bool(),
+  },
+  workerSees: 'none',
+  indexed: ['state'],
+});
+
+export type Delivery = Row<typeof delivery>;
+
+/** The one whose state a document shows: a later mailing settles an earlier failure. */
+export const latestDelivery = (deliveries: readonly Delivery[]): Delivery | undefined =>
+  [...deliveries].sort((a, b) => (a.requestedAt + a.id < b.requestedAt + b.id ? -1 : 1)).at(-1);
