@@ -21,7 +21,9 @@ const PASSING_CODE = /^((08|40|53|55|57|58)...|25006|E(?!RR_)[A-Z_]+)$/;
 export function isPassingFault(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const { code } = error as { code?: unknown };
-  // node-postgres gives a lost connection no code.
-  const lostConnection = /^(Connection terminated|Client has encountered a connection error)/.test(error.message);
+  // node-postgres gives no code to a lost connection, or to a wait for one that ran out.
+  const lostConnection = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/.test(
+    error.message,
+  );
   return PASSING_CODE.test(String(code)) || lostConnection || isPassingFault(error.cause);
 }

@@ -1,5 +1,5 @@
 export type { Commit } from './commit';
-export { type Database, query } from './database';
+export { type Database, isPassingFault, query } from './database';
 export type { Caller, RejectionListener, ServerContext, ServerPart } from './parts';
 export { afterCommand, afterCreate } from './parts';
 export { createSyncServer, type SyncServer } from './sync-server';
