@@ -15,7 +15,9 @@ export default defineConfig({
         },
       },
       { test: { name: 'embedded', include: DATABASE_TESTS, ...slow } },
-      { test: { name: 'postgres', include: DATABASE_TESTS, ...slow } },
+      {
+        test: { name: 'postgres', include: DATABASE_TESTS, globalSetup: 'tests/support/postgres-cluster.ts', ...slow },
+      },
       { test: { name: 'chromium', include: ['tests/{acceptance,e2e}/**/*.test.ts'], ...slow } },
     ],
   },

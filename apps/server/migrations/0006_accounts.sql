@@ -50,7 +50,7 @@ create table mail_servers (
   port integer not null,
   security text not null,
   username text not null,
-  sealed_password text,
+  sealed_password text not null,
   from_address text not null
 );
 

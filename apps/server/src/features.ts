@@ -1,0 +1,16 @@
+import { accountsFeature } from './features/accounts/feature';
+import { companyFeature } from './features/company/feature';
+import { customersFeature } from './features/customers/feature';
+import { syncFeature } from './features/sync/feature';
+import { teamFeature } from './features/team/feature';
+import { timeFeature } from './features/time/feature';
+import type { Feature } from './platform/feature';
+
+export const FEATURES: Feature[] = [
+  accountsFeature,
+  teamFeature,
+  companyFeature,
+  syncFeature,
+  customersFeature,
+  timeFeature,
+];

@@ -1,0 +1,48 @@
+import { pullRequest, pullResponse, pushRequest, pushResponse } from '@trades/sync/protocol';
+import type { Feature } from '../../platform/feature';
+import { refusalBody } from '../../platform/http/errors';
+import { BEARER } from '../../platform/http/routes';
+import { keepInformed } from './live';
+
+const PUSH_BYTES_MAX = 4 * 1024 * 1024;
+
+// The rows come from the database in their wire form, so the schema only documents them.
+const serializerCompiler = () => (answer: unknown) => JSON.stringify(answer);
+
+export const syncFeature: Feature = ({ sync, signals }) => ({
+  routes({ app, admit, callerOf, authenticate }) {
+    app.route({
+      method: 'GET',
+      url: '/sync/pull',
+      onRequest: admit('member'),
+      serializerCompiler,
+      schema: {
+        summary: 'Get a page of what changed since a cursor',
+        security: BEARER,
+        querystring: pullRequest,
+        response: { 200: pullResponse, default: refusalBody },
+      },
+      handler: (request) => sync.pull(callerOf(request), request.query),
+    });
+
+    app.route({
+      method: 'POST',
+      url: '/sync/push',
+      onRequest: admit('formerMember'),
+      bodyLimit: PUSH_BYTES_MAX,
+      serializerCompiler,
+      schema: {
+        summary: 'Apply a device’s operations, in order and once each',
+        security: BEARER,
+        body: pushRequest,
+        response: { 200: pushResponse, default: refusalBody },
+      },
+      handler: (request) => sync.push(callerOf(request), request.body),
+    });
+
+    const summary = 'A WebSocket: send `{"token"}`, and get `{"type":"pull"}` at once and after each change';
+    app.get('/sync/live', { websocket: true, schema: { summary } }, (socket) =>
+      keepInformed(socket, authenticate, signals),
+    );
+  },
+});

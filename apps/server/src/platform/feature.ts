@@ -1,0 +1,31 @@
+import type { Database, RejectionListener, ServerPart, SyncServer } from '@trades/sync/server';
+import type { FileOwner } from './files/links';
+import type { FileStore } from './files/store';
+import type { Http } from './http/routes';
+import type { JobHandler, Jobs } from './jobs';
+import type { Log } from './log';
+import type { Mailer } from './mail/mailer';
+import type { Signals } from './postgres/signals';
+import type { Secrets } from './secrets';
+import type { Settings } from './settings';
+
+export interface Services {
+  settings: Settings;
+  log: Log;
+  secrets: Secrets;
+  /** The embedded database has one connection: inside a transaction, use only that transaction's `db` and `tx`. */
+  db: Database;
+  sync: SyncServer;
+  signals: Signals;
+  files: FileStore;
+  mail: Mailer;
+  jobs: Jobs;
+}
+
+export type Feature = (services: Services) => {
+  routes?(http: Http): void;
+  parts?: ServerPart[];
+  onRejected?: RejectionListener;
+  fileOwners?: FileOwner[];
+  jobs?: JobHandler[];
+};

@@ -1,0 +1,58 @@
+import { linkFile } from '@trades/domain/files/api';
+import { type Entity, type Row, refuse } from '@trades/kernel';
+import * as z from 'zod';
+import type { Services } from '../feature';
+import type { Http } from '../http/routes';
+
+interface FileLabel {
+  type: string;
+  name: string;
+}
+
+export interface FileOwner {
+  entity: Entity;
+  field: string;
+  label(row: Row): FileLabel;
+}
+
+/** Declares that a field holds a file's hash. Whoever may see the field may then get a link to the file. */
+export function fileOwner<E extends Entity>(
+  entity: E,
+  field: keyof E['fields'] & string,
+  label: (row: Row<E>) => FileLabel,
+): FileOwner {
+  return { entity, field, label };
+}
+
+const FILE_LINK = {
+  purpose: 'file',
+  lifetimeMs: 10 * 60_000,
+  claims: z.object({ companyId: z.string(), hash: z.string(), type: z.string() }),
+};
+
+export function fileRoutes({ app, serve }: Http, { sync, secrets, files }: Services, owners: FileOwner[]): void {
+  serve(linkFile, async ({ body, caller }) => {
+    const owner = owners.find(({ entity, field }) => entity.name === body.entity && field === body.field);
+    const row = owner && (await sync.findFor(caller, owner.entity, body.id));
+    const hash = row?.[body.field];
+    if (!owner || !row || typeof hash !== 'string') refuse('record.missing', { entity: body.entity });
+    const { type, name } = owner.label(row);
+    const { token, expiresAt } = await secrets.sign(FILE_LINK, { companyId: caller.companyId, hash, type });
+    return { path: `/files/${encodeURIComponent(name)}?token=${token}`, expiresAt };
+  });
+
+  const schema = {
+    summary: 'Download a file by a signed link',
+    params: z.object({ name: z.string().describe('What a browser saves the file as') }),
+    querystring: z.object({ token: z.string() }),
+  };
+  // The app's content policy would keep browsers from showing a PDF in their own viewer.
+  app.get('/files/:name', { schema, helmet: { contentSecurityPolicy: false } }, async ({ query }, reply) => {
+    const { companyId, hash, type } = (await secrets.verify(FILE_LINK, query.token)) ?? refuse('link.invalid');
+    const bytes = await files.get(companyId, hash);
+    return reply
+      .type(type)
+      .header('cache-control', `private, max-age=${FILE_LINK.lifetimeMs / 1000}`)
+      .send(bytes);
+  });
+}
