@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { Text } from '../content/text';
+import { moveFocusByArrows } from '../host/keyboard';
+import { makeStyles } from '../theme/theme';
+import { space } from '../theme/tokens';
+import { Touchable } from './touchable';
+
+interface TabsProps<Value> {
+  label: string;
+  tabs: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function Tabs<Value extends string>({ label, tabs, value, onChange }: TabsProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} onKeyDown={moveFocusByArrows} style={styles.tabs}>
+      {tabs.map((tab) => {
+        const selected = tab.value === value;
+        return (
+          <Touchable
+            key={tab.value}
+            role="tab"
+            aria-selected={selected}
+            skipTab={!selected}
+            onPress={() => onChange(tab.value)}
+            style={[styles.tab, selected && styles.selected]}
+          >
+            <Text color={selected ? 'action' : 'secondary'} style={styles.label}>
+              {tab.label}
+            </Text>
+            {tab.count ? (
+              <Text variant="small" color="secondary" figures>
+                {tab.count}
+              </Text>
+            ) : null}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ color, size, isOffice }) => ({
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', width: '100%', borderBottomWidth: 1, borderColor: color.line },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    flexGrow: isOffice ? 0 : 1,
+    gap: space(1.5),
+    minHeight: isOffice ? size.row : size.control,
+    marginBottom: -1,
+    paddingHorizontal: space(3),
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: color.action },
+  label: { fontWeight: '500' },
+}));

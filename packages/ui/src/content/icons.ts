@@ -1,0 +1,113 @@
+// One import per icon: the package’s index would put every icon into the bundle.
+
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Building from 'lucide-react-native/icons/building';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Contact from 'lucide-react-native/icons/contact';
+import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import Folder from 'lucide-react-native/icons/folder';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import House from 'lucide-react-native/icons/house';
+import Info from 'lucide-react-native/icons/info';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Search from 'lucide-react-native/icons/search';
+import Send from 'lucide-react-native/icons/send';
+import Square from 'lucide-react-native/icons/square';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
+import X from 'lucide-react-native/icons/x';
+
+export const ICONS = {
+  add: Plus,
+  alert: CircleAlert,
+  approve: CheckCheck,
+  archive: Archive,
+  arrowDown: ArrowDown,
+  arrowRight: ArrowRight,
+  arrowUp: ArrowUp,
+  break: Coffee,
+  calendar: Calendar,
+  check: Check,
+  chevronDown: ChevronDown,
+  chevronLeft: ChevronLeft,
+  chevronRight: ChevronRight,
+  clock: Clock,
+  close: X,
+  company: Building,
+  copy: Copy,
+  customer: Contact,
+  delete: Trash,
+  done: CircleCheck,
+  download: Download,
+  draft: CircleDashed,
+  edit: Pencil,
+  hide: EyeOff,
+  home: House,
+  info: Info,
+  invoice: ReceiptText,
+  lock: Lock,
+  mail: Mail,
+  minus: Minus,
+  more: Ellipsis,
+  offline: CloudOff,
+  payment: Banknote,
+  phone: Phone,
+  place: MapPin,
+  play: Play,
+  print: Printer,
+  project: Folder,
+  quote: FileText,
+  rejected: CircleX,
+  retry: RefreshCw,
+  search: Search,
+  send: Send,
+  sent: CloudCheck,
+  show: Eye,
+  signOut: LogOut,
+  stop: Square,
+  task: ListChecks,
+  team: Users,
+  undo: Undo2,
+  unsent: CloudUpload,
+  waiting: Hourglass,
+  warning: TriangleAlert,
+};
+
+export type IconName = keyof typeof ICONS;
