@@ -33,6 +33,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
       :focus-visible {
         outline: 2px solid var(--action);
       }

@@ -1,0 +1,57 @@
+import { type Host, UiProvider, useTheme } from '@trades/ui';
+import { useCalendars, useLocales } from 'expo-localization';
+import { DarkTheme, DefaultTheme, router, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useMemo } from 'react';
+import { ReasonsContext } from '../../platform/language/explain';
+import { FormatProvider } from '../../platform/language/format';
+import { LanguageProvider, useLanguage } from '../../platform/language/language';
+import { WindowTitle } from '../../platform/navigation/window-title';
+import { kitTexts } from './kit-texts';
+import { reasons } from './reasons';
+
+/** Language, formats, theme and toasts: what every screen needs, signed in or not. */
+export function InterfaceProvider({ children }: { children: ReactNode }) {
+  const [{ regionCode, currencyCode }] = useLocales();
+  const [{ timeZone }] = useCalendars();
+  // Holds until there is a company.
+  const place = { country: regionCode ?? 'DE', currency: currencyCode ?? 'EUR', timeZone: timeZone ?? 'UTC' };
+  return (
+    <LanguageProvider>
+      <ReasonsContext value={reasons}>
+        <FormatProvider place={place}>
+          <Kit>
+            <RouterTheme>{children}</RouterTheme>
+          </Kit>
+        </FormatProvider>
+      </ReasonsContext>
+    </LanguageProvider>
+  );
+}
+
+function Kit({ children }: { children: ReactNode }) {
+  const { language } = useLanguage();
+  const host = useMemo<Host>(
+    () => ({
+      language,
+      word: kitTexts[language],
+      open: (href) => router.navigate(href),
+      goBack: (parentHref) => (router.canGoBack() ? router.back() : router.replace(parentHref)),
+      WindowTitle,
+    }),
+    [language],
+  );
+  return <UiProvider host={host}>{children}</UiProvider>;
+}
+
+/** Colours what the router draws between screens. */
+function RouterTheme({ children }: { children: ReactNode }) {
+  const { scheme, color } = useTheme();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: color.surface } }}>
+      <StatusBar style="auto" />
+      {children}
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,24 @@
+import type { IconName } from '@trades/ui';
+
+const place = <const Name extends string>(name: Name, icon: IconName, href = `/${name}`) => ({ name, icon, href });
+
+export const EVERYDAY = [place('today', 'home', '/'), place('projects', 'project'), place('time', 'clock')];
+
+export const MORE = place('more', 'more');
+
+export const OFFICE_GROUPS = [
+  [
+    place('approvals', 'approve'),
+    place('customers', 'customer'),
+    place('quotes', 'quote'),
+    place('invoices', 'invoice'),
+  ],
+  [place('team', 'team'), place('company', 'company')],
+];
+
+const OFFICE_FOLDERS: string[] = [...OFFICE_GROUPS.flat().map(({ name }) => name), 'documents'];
+
+export const isWithin = (path: string, parent: string): boolean => path === parent || path.startsWith(`${parent}/`);
+
+/** `routeName` is a file's path below `routes/(app)`, such as `customers/[id]`. */
+export const isForOffice = (routeName: string): boolean => OFFICE_FOLDERS.some((folder) => isWithin(routeName, folder));

@@ -1,0 +1,17 @@
+import type { Language } from '@trades/domain/company/contact';
+import { refusals as general } from '../../platform/language/refusals';
+import { defineTexts } from '../../platform/language/texts';
+import { refusals as accounts } from '../accounts/refusals';
+import { refusals as company } from '../company/refusals';
+import { refusals as invoicing } from '../invoicing/refusals';
+import { refusals as projects } from '../projects/refusals';
+import { refusals as sync } from '../sync/refusals';
+import { refusals as team } from '../team/refusals';
+import { refusals as time } from '../time/refusals';
+
+const FEATURES = [general, accounts, company, invoicing, projects, sync, team, time];
+
+const merged = (language: Language) =>
+  Object.fromEntries(FEATURES.flatMap(({ sentences }) => Object.entries(sentences[language])));
+
+export const reasons = defineTexts({ en: merged('en'), de: merged('de') });

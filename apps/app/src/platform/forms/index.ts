@@ -1,0 +1,7 @@
+export * from './fields';
+export { Form, FormDialog } from './form';
+export { timeOfDay } from './spell-time';
+export { DateField, DecimalField, TimeField } from './spelled-fields';
+export { useAction } from './use-action';
+export { type Fix, useFix } from './use-fix';
+export { type FormHandle, useForm } from './use-form';

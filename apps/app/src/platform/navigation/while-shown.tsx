@@ -1,0 +1,2 @@
+/** A phone keeps the screens below the top one, for the swipe back. */
+export { Fragment as WhileShown } from 'react';

@@ -1,0 +1,1 @@
+export const WindowTitle = (_: { title: string }) => null;
