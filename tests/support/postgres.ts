@@ -12,7 +12,7 @@ import { readSettings } from '../../apps/server/src/platform/settings';
 
 export const onRealPostgres = () => inject('postgresUrl') !== undefined;
 
-const open = (env) => openPostgres(readSettings(env), createLog('error'));
+export const openDatabase = (env) => openPostgres(readSettings(env), createLog('error'));
 
 /** The settings for an empty data folder and database: a real one in the `postgres` project, else the embedded one. */
 export async function createTestStorage() {
@@ -25,7 +25,7 @@ export async function createTestStorage() {
 /** An empty, migrated database of the current project's kind, as `{db, pool, signals, close}`. */
 export async function openTestDatabase() {
   const storage = await createTestStorage();
-  const postgres = await open(storage.env);
+  const postgres = await openDatabase(storage.env);
   return { ...postgres, close: () => postgres.close().finally(storage.remove) };
 }
 
@@ -47,7 +47,7 @@ async function embeddedTemplate() {
 
   const aside = `${template}-${randomUUID()}`;
   mkdirSync(aside, { recursive: true });
-  await (await open({ DATA_DIR: aside })).close();
+  await (await openDatabase({ DATA_DIR: aside })).close();
   // Another test file may have been quicker.
   await rename(aside, template).catch(() => rmSync(aside, { recursive: true }));
   return template;
