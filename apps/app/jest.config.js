@@ -1,7 +1,11 @@
+const support = (name) => `<rootDir>/../../tests/support/${name}`;
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/../../packages/ui/src'],
   testMatch: ['**/*.test.tsx'],
+  testEnvironment: support('phone-environment.cjs'),
+  setupFilesAfterEnv: [support('phone-natives.ts')],
   resolver: 'react-native-worklets/jest/resolver',
   transform: { '\\.mjs$': 'babel-jest' },
   // These packages ship only ES modules or untranspiled source.
@@ -11,4 +15,8 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: support('phone-global-setup.cjs'),
+  testTimeout: 60_000,
+};

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addAccount, hashPassword } from '../../apps/server/src/features/accounts/accounts';
 import { startSession } from '../../apps/server/src/features/accounts/sessions';
 import { createCompany } from '../../apps/server/src/features/accounts/set-up';
-import { httpClient } from './server';
+import { httpClient } from './http-client';
 
 export const PASSWORD = 'ladder and brush 7';
 

@@ -27,6 +27,7 @@ export async function startDevice({ server, companyId, userId, role }: StoredAcc
     newId: () => v7({ random: getRandomValues(new Uint8Array(16)) }),
   });
 
+  const queries = observeQueries(store);
   const loop = keepInSync(device);
   const stopListening = listenForChanges(client, device, loop.nudge);
   const wakers = [
@@ -37,7 +38,7 @@ export async function startDevice({ server, companyId, userId, role }: StoredAcc
   return {
     device,
     store,
-    queries: observeQueries(store),
+    queries,
     syncNow: loop.nudge,
     /** With `forget`, the company's data leaves the device too, unless it holds work that exists nowhere else. */
     async stop({ forget }: { forget: boolean }): Promise<void> {
@@ -45,6 +46,7 @@ export async function startDevice({ server, companyId, userId, role }: StoredAcc
       stopListening();
       loop.stop();
       await store.close();
+      queries.clear();
       if (forget && device.getState().outbox.length === 0) await deleteDatabaseAsync(name);
     },
   };

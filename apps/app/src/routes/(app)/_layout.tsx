@@ -1,1 +1,2 @@
-export { Frame as default } from '../../features/shell/frame';
+export { FailureScreen as ErrorBoundary } from '../../features/start/failure-screen';
+export { SignedIn as default } from '../../features/start/signed-in';

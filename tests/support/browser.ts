@@ -1,0 +1,68 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { logIn } from '@trades/domain/accounts/api';
+import { chromium } from 'playwright-core';
+import { expect, onTestFinished } from 'vitest';
+import { findChromium } from './chromium';
+import { PASSWORD } from './server-builders';
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
+export const DESK = { viewport: { width: 1440, height: 900 } };
+
+/**
+ * One person's browser, with a profile on disk that outlives `close`. It is cleared away when the
+ * test ends, and an uncaught error in a page fails the test.
+ */
+export async function openBrowser(server, options = DESK) {
+  const profile = mkdtempSync(join(tmpdir(), 'trades-browser-'));
+  const errors = [];
+
+  const browser = {
+    async launch(more = {}) {
+      const defaults = { executablePath: findChromium(), baseURL: server.url, locale: 'en-GB' };
+      browser.context = await chromium.launchPersistentContext(profile, { ...defaults, ...options, ...more });
+      browser.context.on('weberror', (error) => errors.push(error.error()));
+      [browser.page] = browser.context.pages();
+      return browser.page;
+    },
+
+    close: () => browser.context.close(),
+
+    /** Waits until the app could start without a network, then takes the network away. */
+    async goOffline() {
+      await browser.page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+      await browser.context.setOffline(true);
+    },
+
+    goOnline: () => browser.context.setOffline(false),
+  };
+
+  await browser.launch();
+  onTestFinished(async ({ task }) => {
+    const path = `test-results/${task.name.replace(/\W+/g, '-').slice(0, 60)}-${profile.slice(-6)}.png`;
+    if (task.result?.state === 'fail') await browser.page.screenshot({ path, timeout: 5000 }).catch(() => {});
+    await browser.close();
+    rmSync(profile, { recursive: true, force: true, maxRetries: 5 });
+    expect(errors).toEqual([]);
+  });
+  return browser;
+}
+
+/** A browser in which `person` is already signed in, on `path`, with the first sync done. */
+export async function openApp(server, person, options = DESK, path = '/') {
+  const browser = await openBrowser(server, options);
+  const { context, page } = browser;
+  const answer = await context.request.post(logIn.path, {
+    data: { email: person.email, password: PASSWORD, cookie: true },
+  });
+  const stored = JSON.stringify({ ...(await answer.json()).account, server: server.url });
+  await page.goto('/health');
+  await page.evaluate((account) => localStorage.setItem('account', account), stored);
+  await page.goto(path);
+  await allSent(page);
+  return browser;
+}
+
+/** Waits until the sync chip says that the outbox is empty. */
+export const allSent = (page) => page.getByRole('link', { name: /All sent|Alles gesendet/ }).waitFor();
