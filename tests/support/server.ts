@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { createLog } from '../../apps/server/src/platform/log';
 import { readSettings } from '../../apps/server/src/platform/settings';
 import { startServer } from '../../apps/server/src/server';
@@ -51,4 +51,10 @@ export async function startTestServer(env = {}) {
     },
     close: () => server.close().finally(storage.remove),
   };
+}
+
+/** Moves this process's clock ahead until the test ends. Timers and the database keep the real time. */
+export function skipMinutes(minutes) {
+  vi.setSystemTime(Date.now() + minutes * 60_000);
+  onTestFinished(() => vi.useRealTimers());
 }

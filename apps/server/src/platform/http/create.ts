@@ -60,7 +60,11 @@ export async function createHttp({ settings, log, db }: Services, authenticate: 
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(cookie);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
-  await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES_MAX } });
+  await app.register(websocket, {
+    options: { maxPayload: SOCKET_MESSAGE_BYTES_MAX },
+    // A client's bad frame is no fault of the server's, and must not fill its log.
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
   await app.register(rateLimit, {
     max: REQUESTS_PER_MINUTE_MAX,
     errorResponseBuilder: (_request, { ttl }) => tooManyRequests(ttl),
