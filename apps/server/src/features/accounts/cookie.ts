@@ -21,7 +21,8 @@ export async function answerWithSession(
   services: Services,
   { body, reply }: { body: { cookie?: boolean }; reply: FastifyReply },
   account: Account,
+  checkedHash?: string,
 ): Promise<Session> {
-  const session = await startSession(services, account);
+  const session = await startSession(services, account, checkedHash);
   return body.cookie ? moveIntoCookie(services, reply, session) : session;
 }

@@ -19,11 +19,16 @@ export const REFRESH_TOKEN = {
 
 const sessionEnd = () => new Date(Date.now() + REFRESH_TOKEN.lifetimeMs);
 
-export async function startSession(services: Services, who: Account): Promise<Required<Session>> {
+/** A sign-in names the password hash that it saw, so that it cannot outlive a reset that overtook it. */
+export async function startSession(services: Services, who: Account, checkedHash?: string): Promise<Required<Session>> {
   const { companyId, userId } = who;
   const id = randomUUID();
   await services.db.delete(sessions).where(lt(sessions.expiresAt, new Date()));
-  await services.db.insert(sessions).values({ id, companyId, userId, generation: 0, expiresAt: sessionEnd() });
+  await services.db.transaction(async (db) => {
+    const [current] = await db.select().from(credentials).where(eq(credentials.email, who.email)).for('share');
+    if (checkedHash && checkedHash !== current?.passwordHash) refuse('account.wrongPassword');
+    await db.insert(sessions).values({ id, companyId, userId, generation: 0, expiresAt: sessionEnd() });
+  });
   return issueTokens(services, who, id, 0);
 }
 

@@ -4,6 +4,7 @@ import { httpClient } from '../../../../../tests/support/http-client';
 import { skipMinutes, startTestServer } from '../../../../../tests/support/server';
 import { addWorker, newAddress, PASSWORD, setUpFirm, signedIn } from '../../../../../tests/support/server-builders';
 import { findAccount } from './accounts';
+import { startSession } from './sessions';
 
 const server = await startTestServer({ TRUSTED_PROXIES: '127.0.0.1' });
 afterAll(server.close);
@@ -75,6 +76,13 @@ test('changing the password needs the current one, and ends that person’s othe
   await expect(refresh(otherPhone)).rejects.toMatchObject(SIGNED_OUT);
   await expect(signIn(worker.email)).rejects.toThrow('wrongPassword');
   await Promise.all([worker.pull(), admin.pull(), signIn(worker.email, password.normalize('NFD'))]);
+});
+
+test('a sign-in that was overtaken by a change of password gets no session', async () => {
+  const worker = await addWorker(server, admin);
+  const checked = await findAccount(server.db, worker.email);
+  await worker.call(changePassword, { currentPassword: PASSWORD, password: 'a new password' });
+  await expect(startSession(server, checked, checked.passwordHash)).rejects.toThrow('account.wrongPassword');
 });
 
 test('ten wrong passwords, from any addresses, lock an account for a quarter of an hour', async () => {

@@ -36,7 +36,7 @@ export function signInRoutes({ serve, limit }: Http, services: Services): void {
 
     if ('invitation' in proven) return proven;
     if (!proven.active) refuse('account.deactivated');
-    return answerWithSession(services, call, proven);
+    return answerWithSession(services, call, proven, proven.passwordHash);
   });
 
   serve(refreshSession, async ({ body, request, reply }) => {
