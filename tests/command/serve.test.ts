@@ -84,6 +84,12 @@ test('data from a newer release gets one line', async () => {
   await expectOneLine('serve', env, 'from a newer release');
 });
 
+test('a damaged database gets one line with PostgreSQL’s reason', async () => {
+  const env = await storage();
+  writeFileSync(join(env.DATA_DIR, 'postgres/global/pg_control'), 'damaged');
+  await expectOneLine('serve', env, 'global/pg_control');
+});
+
 test('a reset link needs an address, and a folder in which a server has run', async () => {
   const env = await storage();
   await expectOneLine('user reset-link petra', env, 'not an e-mail address');
