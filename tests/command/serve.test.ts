@@ -1,4 +1,3 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { statSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
@@ -6,6 +5,7 @@ import { join } from 'node:path';
 import { resetPassword, setUp } from '@trades/domain/accounts/api';
 import { customer } from '@trades/domain/customers/customer';
 import { expect, onTestFinished, test } from 'vitest';
+import { trades } from '../support/command';
 import { httpClient } from '../support/http-client';
 import { createTestStorage, openDatabase } from '../support/postgres';
 import { eventually } from '../support/server';
@@ -17,24 +17,8 @@ async function storage() {
   return { ...env, PORT: '0', LOG_LEVEL: 'error' };
 }
 
-function trades(words, env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/cli.ts', ...words.split(' ')], { env });
-  const output = { stdout: '', stderr: '' };
-  for (const name of Object.keys(output))
-    child[name].on('data', (chunk) => {
-      output[name] += chunk;
-    });
-  const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
-  const stop = (signal) => {
-    child.kill(signal);
-    return ended;
-  };
-  onTestFinished(() => stop('SIGKILL'));
-  return { child, output, ended, stop };
-}
-
 async function serve(env) {
-  const { child, output, ended, stop } = trades('serve', env);
+  const { child, output, ended, stop } = trades(['serve'], env);
   await Promise.race([once(child.stdout, 'data'), ended]);
   expect(output.stderr).toBe('');
   const address = `http://127.0.0.1:${output.stdout.match(/running at http:\/\/localhost:(\d+)/)[1]}`;
@@ -42,7 +26,7 @@ async function serve(env) {
 }
 
 async function expectOneLine(words, env, text) {
-  const { code, stdout, stderr } = await trades(words, env).ended;
+  const { code, stdout, stderr } = await trades(words.split(' '), env).ended;
   expect({ code, stdout, lines: stderr.split('\n') }).toEqual({
     code: 1,
     stdout: '',
@@ -117,7 +101,7 @@ test('a server has its folder to itself, keeps what it confirmed through a kill,
   const kept = await signedIn(second, session).rows(customer);
   expect(kept.map(({ id }) => id)).toEqual(expect.arrayContaining(confirmed));
 
-  const { stdout } = await trades('user reset-link Petra@Brandt.example', env).ended;
+  const { stdout } = await trades(['user', 'reset-link', 'Petra@Brandt.example'], env).ended;
   const reset = await second.call(resetPassword, { token: tokenIn(stdout), password: 'a new password' });
   expect(reset.account).toEqual(session.account);
   expect(await second.stop('SIGTERM')).toMatchObject({ code: 0, stderr: '' });

@@ -24,9 +24,22 @@ export function fileOwner<E extends Entity>(
   return { entity, field, label };
 }
 
+export const LINK_LIFETIME_MS = 10 * 60_000;
+
+/** The options of a route `…/:name?token=…`. */
+export const downloadRoute = (summary: string) => ({
+  schema: {
+    summary,
+    params: z.object({ name: z.string().describe('What a browser saves the file as') }),
+    querystring: z.object({ token: z.string() }),
+  },
+  // The app's content policy would keep browsers from showing a PDF in their own viewer.
+  helmet: { contentSecurityPolicy: false },
+});
+
 const FILE_LINK = {
   purpose: 'file',
-  lifetimeMs: 10 * 60_000,
+  lifetimeMs: LINK_LIFETIME_MS,
   claims: z.object({ companyId: z.string(), hash: z.string(), type: z.string() }),
 };
 
@@ -41,13 +54,7 @@ export function fileRoutes({ app, serve }: Http, { sync, secrets, files }: Servi
     return { path: `/files/${encodeURIComponent(name)}?token=${token}`, expiresAt };
   });
 
-  const schema = {
-    summary: 'Download a file by a signed link',
-    params: z.object({ name: z.string().describe('What a browser saves the file as') }),
-    querystring: z.object({ token: z.string() }),
-  };
-  // The app's content policy would keep browsers from showing a PDF in their own viewer.
-  app.get('/files/:name', { schema, helmet: { contentSecurityPolicy: false } }, async ({ query }, reply) => {
+  app.get('/files/:name', downloadRoute('Download a file by a signed link'), async ({ query }, reply) => {
     const { companyId, hash, type } = (await secrets.verify(FILE_LINK, query.token)) ?? refuse('link.invalid');
     const bytes = await files.get(companyId, hash);
     return reply
