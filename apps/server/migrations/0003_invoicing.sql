@@ -15,6 +15,7 @@ create table documents (
   earlier_ids jsonb not null,
   content_hash text,
   number text,
+  serial integer,
   issue_date date,
   due_date date,
   gross numeric,
@@ -27,8 +28,8 @@ create table documents (
   unique (company_id, number),
   constraint draft_or_wholly_issued check (
     status <> 'issuing'
-    and num_nonnulls(content_hash, number, issue_date, due_date, gross, snapshot, pdf_hash)
-      = case status when 'draft' then 0 else 7 end
+    and num_nonnulls(content_hash, number, serial, issue_date, due_date, gross, snapshot, pdf_hash)
+      = case status when 'draft' then 0 else 8 end
   )
 );
 create index on documents (company_id, customer_id);

@@ -17,6 +17,12 @@ trades
   .action(async () => (await import('./commands/serve')).serve());
 
 trades
+  .command('preview <file>')
+  .description('work out the totals of a document in a JSON file, without a database')
+  .option('--out <folder>', 'also write it there as document.pdf')
+  .action(async (file: string, { out }: { out?: string }) => (await import('./commands/preview')).preview(file, out));
+
+trades
   .command('user')
   .description('look after accounts')
   .command('reset-link <email>')

@@ -1,6 +1,7 @@
 import { accountsFeature } from './features/accounts/feature';
 import { companyFeature } from './features/company/feature';
 import { customersFeature } from './features/customers/feature';
+import { invoicingFeature } from './features/invoicing/feature';
 import { syncFeature } from './features/sync/feature';
 import { teamFeature } from './features/team/feature';
 import { timeFeature } from './features/time/feature';
@@ -13,4 +14,5 @@ export const FEATURES: Feature[] = [
   syncFeature,
   customersFeature,
   timeFeature,
+  invoicingFeature,
 ];

@@ -29,6 +29,8 @@ export const document = entity('documents', {
     /** Of what the admin saw when issuing. */
     contentHash: optional(hashField),
     number: optional(field.name(40)),
+    /** The counted part of the number. */
+    serial: optional(field.int(1, 2 ** 31 - 1)),
     issueDate: optional(field.date()),
     /** An invoice's last day to be paid, or a quote's to be accepted. */
     dueDate: optional(field.date()),

@@ -1,4 +1,6 @@
 import { field, initially, optional } from '@trades/kernel';
+import { generateKeyBetween } from 'fractional-indexing';
+import * as z from 'zod';
 import { quantityField, unitField } from '../measurements/units';
 
 export const DOCUMENT_KINDS = ['quote', 'invoice', 'progress', 'final', 'cancellation'] as const;
@@ -16,6 +18,15 @@ export const LINES_MAX = 2000;
 const percentField = field.decimal(3, { min: 0, max: 100 });
 const priceField = field.decimal(6, { min: -1e9, max: 1e9 });
 
+// One malformed key from an API client would keep the editor from placing a line beside it.
+function isSortKey(key: string): boolean {
+  try {
+    return /^[0-9A-Za-z]+$/.test(key) && generateKeyBetween(key, null) > key;
+  } catch {
+    return false;
+  }
+}
+
 /** What a person writes on a document, which its snapshot then freezes. */
 export const headFields = {
   title: field.text(200),
@@ -31,7 +42,7 @@ export const headFields = {
 
 export const lineFields = {
   kind: initially('item', field.oneOf('item', 'heading', 'text', 'optional')),
-  sortKey: field.name(200),
+  sortKey: field.format(z.string().max(200).refine(isSortKey)),
   /** A position given from outside, such as a tender's. Empty means counted. */
   position: field.text(30),
   description: field.text(12_000),

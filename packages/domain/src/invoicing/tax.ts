@@ -17,8 +17,10 @@ export const taxKey = ({ taxCategory, taxPercent }: Tax): string => `${taxCatego
 /** Zero rating is a rate. The other categories carry no VAT at all. */
 export const hasRate = ({ taxCategory }: Tax): boolean => taxCategory === 'S' || taxCategory === 'Z';
 
-export function checkTax({ taxCategory, taxPercent }: Tax): void {
-  if (taxCategory !== 'S' && Big(taxPercent).gt(0)) refuse('line.rateWithoutVat', { fields: ['taxPercent'] });
+export const isCoherent = ({ taxCategory, taxPercent }: Tax): boolean => taxCategory === 'S' || Big(taxPercent).eq(0);
+
+export function checkTax(tax: Tax): void {
+  if (!isCoherent(tax)) refuse('line.rateWithoutVat', { fields: ['taxPercent'] });
 }
 
 function categoriesOf({ country, taxScheme }: Taxpayer): TaxCategory[] {

@@ -20,7 +20,6 @@ export function printableOf(snapshot: Snapshot) {
     paper: seller.paper,
     /** Empty once the document is issued. */
     watermark: number ? '' : words.draft,
-    /** Stands in for a missing logo. */
     sellerName: seller.name,
     senderLine: [seller.name, ...placeOf(seller)].join(' · '),
     address: addressOf(snapshot),

@@ -1,0 +1,28 @@
+import { document } from '@trades/domain/invoicing/document';
+import { sendDocument } from '@trades/domain/invoicing/send';
+import { afterCommand } from '@trades/sync/server';
+import type { Feature } from '../../platform/feature';
+import { fileOwner } from '../../platform/files/links';
+import { deliveryJob, queueDelivery } from './deliver';
+import { draftPdfRoutes } from './draft-pdf';
+import { issuePart } from './issue';
+import { issueRoutes } from './issue-routes';
+import { numberRoutes } from './numbers';
+import { createPrinter } from './pdf/printer';
+
+export const invoicingFeature: Feature = (services) => {
+  const print = createPrinter();
+  return {
+    routes(http) {
+      issueRoutes(http, services);
+      draftPdfRoutes(http, services, print);
+      numberRoutes(http, services);
+    },
+    parts: [
+      issuePart(services, print),
+      afterCommand(sendDocument, (context, { id }) => queueDelivery(context, services.jobs, id)),
+    ],
+    fileOwners: [fileOwner(document, 'pdfHash', ({ number }) => ({ type: 'application/pdf', name: `${number}.pdf` }))],
+    jobs: [deliveryJob(services)],
+  };
+};

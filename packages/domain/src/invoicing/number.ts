@@ -1,0 +1,10 @@
+import type { DocumentKind } from './fields';
+
+export const yearOf = (date: string): number => Number(date.slice(0, 4));
+
+export const documentNumber = (
+  prefixes: Record<`${DocumentKind}Prefix`, string>,
+  kind: DocumentKind,
+  year: number,
+  serial: number,
+): string => `${prefixes[`${kind}Prefix`]}-${year}-${String(serial).padStart(4, '0')}`;
