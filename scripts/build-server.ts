@@ -14,7 +14,7 @@ export async function buildServer(outdir: string): Promise<void> {
     splitting: true,
     format: 'esm',
     platform: 'node',
-    target: 'node20',
+    target: 'node20.19',
     plugins: [
       {
         // The workspace's own packages are TypeScript, so only they are bundled.
