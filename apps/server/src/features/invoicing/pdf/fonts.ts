@@ -5,7 +5,8 @@ import subsetFont from 'subset-font';
 
 export interface Face {
   font: Font;
-  characters: Set<string>;
+  /** Of each character that the font can draw, at size 1. */
+  widths: Map<string, number>;
 }
 
 /** For each weight, the faces in the order in which a character is looked for. */
@@ -21,10 +22,12 @@ async function openFace(file: string, keepFeatures: string[] = []): Promise<Face
   // Applying a font's ligatures and other features takes over half of a document's time.
   const font = create(await subsetFont(whole, wanted, { keepFeatures, noHinting: true })) as Font;
 
-  // fontkit remembers a glyph's character from its first use. First used as part of another glyph
-  // (the И in Й) it gets none, and is then missing from the searchable text of every later PDF.
-  const drawn = font.characterSet.filter((codePoint) => font.glyphForCodePoint(codePoint).id !== 0);
-  return { font, characters: new Set(drawn.map((codePoint) => String.fromCodePoint(codePoint))) };
+  const widths = new Map<string, number>();
+  for (const codePoint of font.characterSet) {
+    const { id, advanceWidth } = font.glyphForCodePoint(codePoint);
+    if (id !== 0) widths.set(String.fromCodePoint(codePoint), advanceWidth / font.unitsPerEm);
+  }
+  return { font, widths };
 }
 
 /** Slow, so keep the result. Source Sans has figures of one width, and DejaVu the technical signs that it lacks. */

@@ -19,10 +19,13 @@ export class Pen {
     this.right = pdf.page.width - RIGHT_MARGIN;
   }
 
+  /** Without kerning, which is too slight to matter and would need the text laid out. */
   width(text: string, style: Style): number {
     let width = 0;
-    for (const run of this.runs(text, style)) width += this.pdf.font(run.face.font, style.size).widthOfString(run.text);
-    return width;
+    for (const run of this.runs(text, style)) {
+      for (const character of run.text) width += run.face.widths.get(character) ?? 0;
+    }
+    return width * style.size;
   }
 
   wrap(text: string, style: Style, widthMax: number): string[] {
@@ -67,7 +70,7 @@ export class Pen {
   private runs(text: string, { weight }: Style): { face: Face; text: string }[] {
     const runs: { face: Face; text: string }[] = [];
     for (const character of text.replace(INVISIBLE, '').replace(/[\t\n]/g, ' ')) {
-      const face = this.fonts[weight].find(({ characters }) => characters.has(character));
+      const face = this.fonts[weight].find(({ widths }) => widths.has(character));
       const last = runs.at(-1);
       if (!face) this.undrawable.add(character);
       else if (last?.face === face) last.text += character;

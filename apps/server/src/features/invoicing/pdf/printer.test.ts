@@ -58,11 +58,11 @@ test('each page of 500 lines has the head, the footer and its number, and carrie
   expect(rows).toBe(500);
 });
 
-test('wherever the page ends, the sums stand under a line', async () => {
+test('wherever the page ends, the sums stand between a line and the terms', async () => {
   for (let count = 10; count <= 22; count++) {
     const pdf = await print(Array(count).fill(item('1', '1')));
     expectTidy(pdf);
-    expect(pdf.pages.find(({ text }) => text.includes('Gesamtbetrag')).text).toContain('Wand streichen');
+    expect(pdf.pages.find(({ text }) => text.includes('Gesamtbetrag')).text).toMatch(/Wand streichen.*Bitte zahlen/);
   }
 });
 

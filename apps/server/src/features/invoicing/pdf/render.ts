@@ -20,7 +20,7 @@ const letterOf = (pen: Pen, printable: Printable) => [
   ...paragraph(pen, printable.intro, STYLES.body, 12),
   space(16),
   ...table(pen, printable),
-  ...paragraph(pen, printable.taxNotes.join('\n'), STYLES.body, 14),
+  ...paragraph(pen, printable.taxNotes.join('\n'), STYLES.body, 14).map((strip) => ({ ...strip, keepWithNext: true })),
   ...paragraph(pen, printable.terms.join('\n'), STYLES.body, 14),
   ...paragraph(pen, printable.notes, STYLES.body, 12),
   ...paragraph(pen, printable.smallPrint.join('\n'), STYLES.small, 12),

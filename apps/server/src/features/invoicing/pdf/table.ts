@@ -68,7 +68,7 @@ function sumStrips(pen: Pen, { sums }: Printable): Strip[] {
     const above = strong || index === 0 ? 2 * PADDING : 2;
     return {
       height: above + lineHeight(styleOf(strong)),
-      keepWithNext: index < sums.length - 1,
+      keepWithNext: true,
       draw(top) {
         if (strong && index > 0) pen.rule(top + PADDING, { from: left, color: INK.text });
         pen.write(label, styleOf(strong), left, top + above);
