@@ -1,0 +1,10 @@
+import { SyncMark } from '@trades/ui';
+import { useTexts } from '../../platform/language';
+import { useIsUnsent } from '../../platform/session/device-context';
+import { texts } from './texts';
+
+/** Shows while the row holds a change that the server does not have yet. */
+export function UnsentMark({ rowId }: { rowId: string }) {
+  const t = useTexts(texts);
+  return useIsUnsent(rowId) && <SyncMark state="waiting" label={t('notSentYet')} />;
+}
