@@ -1,4 +1,5 @@
 import { Temporal } from 'temporal-polyfill';
+import { addDays } from './dates';
 
 const zoned = (instant: string, zone: string) => Temporal.Instant.from(instant).toZonedDateTimeISO(zone);
 const toInstant = (time: Temporal.ZonedDateTime) => new Date(time.epochMilliseconds).toISOString();
@@ -25,3 +26,9 @@ export const instantAt = (date: string, time: string, zone: string): string =>
 
 export const startOfDay = (date: string, zone: string): string =>
   toInstant(Temporal.PlainDate.from(date).toZonedDateTime(zone));
+
+/** The instants of the week that begins on `monday`, as a range for a query. */
+export const weekSpan = (monday: string, zone: string) => ({
+  gte: startOfDay(monday, zone),
+  lt: startOfDay(addDays(monday, 7), zone),
+});

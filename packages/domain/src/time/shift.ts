@@ -25,3 +25,10 @@ export function checkShift(shift: Shift): void {
 
 export const sameShift = (a: Shift, b: Shift): boolean =>
   a.startedAt === b.startedAt && a.endedAt === b.endedAt && a.breakMinutes === b.breakMinutes;
+
+export const totalMinutes = (shifts: readonly Shift[]): number =>
+  shifts.reduce((sum, shift) => sum + workedMinutes(shift), 0);
+
+/** A clock that has run for longer than anyone may record. Only a person knows when that work ended. */
+export const isForgotten = (shift: Shift, now: string): boolean =>
+  shift.endedAt === null && workedMinutes({ ...shift, endedAt: now }) > WORKED_MINUTES_MAX;

@@ -15,6 +15,7 @@ import {
 import { useSession } from '../../platform/session/session-context';
 import { Frame } from '../shell/frame';
 import { SignOutButton } from '../shell/sign-out-button';
+import { RunningClock } from '../time/running-clock';
 import { FailureScreen } from './failure-screen';
 import { texts } from './texts';
 
@@ -28,7 +29,7 @@ export function SignedIn() {
     <DeviceContext value={running}>
       <QueryClientProvider client={running.queries}>
         <WithCompany>
-          <Frame />
+          <Frame clock={<RunningClock />} />
         </WithCompany>
       </QueryClientProvider>
     </DeviceContext>

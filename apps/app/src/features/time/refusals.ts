@@ -10,6 +10,7 @@ export const refusals = defineTexts({
     'time.endMissing': 'Enter when the work ended.',
     'time.tooLong': 'That is more than 16 hours of work. Enter when the work really ended.',
     'time.tooShort': 'No working time is left. Check the start, the end and the break.',
+    'time.unchanged': 'Change the hours, or answer in the note, to submit them again.',
   },
   de: {
     'time.alreadyApproved': 'Diese Stunden sind bereits freigegeben und deshalb gesperrt.',
@@ -20,5 +21,6 @@ export const refusals = defineTexts({
     'time.endMissing': 'Geben Sie an, wann die Arbeit endete.',
     'time.tooLong': 'Das sind mehr als 16 Stunden Arbeit. Geben Sie an, wann die Arbeit wirklich endete.',
     'time.tooShort': 'Es bleibt keine Arbeitszeit übrig. Prüfen Sie Beginn, Ende und Pause.',
+    'time.unchanged': 'Ändern Sie die Stunden oder antworten Sie in der Notiz, um sie erneut einzureichen.',
   },
 });

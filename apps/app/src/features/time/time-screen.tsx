@@ -1,0 +1,79 @@
+import { dateIn } from '@trades/domain/calendar/zone';
+import { timeCorrection } from '@trades/domain/time/correction';
+import { groupShifts } from '@trades/domain/time/group';
+import { totalMinutes, workedMinutes } from '@trades/domain/time/shift';
+import { type TimeEntry, timeEntry } from '@trades/domain/time/time-entry';
+import { Button, Divider, Facts, ListRow, Screen, Stack, useTheme } from '@trades/ui';
+import { useRows } from '../../platform/database/hooks';
+import { useFormat, useTexts } from '../../platform/language';
+import { useUrlState } from '../../platform/navigation/url-state';
+import { useActor, useCompany } from '../../platform/session/device-context';
+import { ClockButton } from './clock-button';
+import { ClockCard } from './clock-card';
+import { EntryDialog } from './entry-dialog';
+import { EntryForm } from './entry-form';
+import { EntryStatus } from './entry-status';
+import { NoHours } from './no-hours';
+import { texts } from './texts';
+import { useNextProject } from './use-next-project';
+import { useWeek, WeekPicker } from './week';
+import { joined, useProjectTitles, useShiftWords } from './words';
+
+const NEW = 'new';
+
+export function TimeScreen() {
+  const t = useTexts(texts);
+  const { isOffice } = useTheme();
+  const { userId } = useActor();
+  const week = useWeek();
+  const [openId, open] = useUrlState('entry', '');
+  const entries = useRows(timeEntry, { where: { userId, startedAt: week.span }, orderBy: { startedAt: 'desc' } });
+  const suggested = { date: week.monday === week.present ? week.today : week.monday, projectId: useNextProject().id };
+  const close = () => open('');
+  return (
+    <Screen
+      title={t('time')}
+      layout="form"
+      actions={<Button label={t('addEntry')} icon="add" iconOnly={!isOffice} onPress={() => open(NEW)} />}
+      mainAction={<ClockButton />}
+    >
+      <ClockCard />
+      <Divider />
+      <WeekPicker week={week} minutes={totalMinutes(entries ?? [])} />
+      {entries?.length === 0 && <NoHours hint={t('noHoursHint')} />}
+      <Days entries={entries ?? []} onOpen={open} />
+      {openId === NEW && <EntryForm title={t('addEntry')} suggested={suggested} onClose={close} />}
+      {openId !== NEW && openId !== '' && <EntryDialog id={openId} onClose={close} />}
+    </Screen>
+  );
+}
+
+function Days({ entries, onOpen }: { entries: TimeEntry[]; onOpen(id: string): void }) {
+  const t = useTexts(texts);
+  const format = useFormat();
+  const words = useShiftWords();
+  const { timeZone } = useCompany();
+  const titleOf = useProjectTitles(entries);
+  const requests = useRows(timeCorrection, { where: { userId: useActor().userId, status: 'open' } });
+  const remark = ({ id, note }: TimeEntry) =>
+    requests?.some(({ entryId }) => entryId === id) ? t('correction_open') : note;
+
+  return groupShifts(entries, ({ startedAt }) => dateIn(startedAt, timeZone)).map((day) => (
+    <Stack key={day.id} gap={2}>
+      <Facts figures facts={[{ label: format.day(day.id), value: format.duration(day.minutes), strong: true }]} />
+      <Stack gap={0}>
+        <Divider />
+        {day.entries.map((entry) => (
+          <ListRow
+            key={entry.id}
+            title={titleOf(entry)}
+            subtitle={joined(words.shift(entry), remark(entry))}
+            value={entry.endedAt ? format.duration(workedMinutes(entry)) : undefined}
+            trailing={<EntryStatus entry={entry} />}
+            onPress={() => onOpen(entry.id)}
+          />
+        ))}
+      </Stack>
+    </Stack>
+  ));
+}
