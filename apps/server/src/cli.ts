@@ -17,6 +17,11 @@ trades
   .action(async () => (await import('./commands/serve')).serve());
 
 trades
+  .command('demo')
+  .description('run the server on an invented firm, in a folder of its own')
+  .action(async () => (await import('./commands/demo')).demo());
+
+trades
   .command('preview <file>')
   .description('work out the totals of a document in a JSON file, without a database')
   .option('--out <folder>', 'also write it there as document.pdf')

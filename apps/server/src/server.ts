@@ -24,7 +24,12 @@ export interface Server extends Services, Closable {
   url: string;
 }
 
-export async function startServer(given: Settings, log = createLog(given.logLevel)): Promise<Server> {
+/** `nowMs` dates commits, and so documents. Sessions and links always expire by the real clock. */
+export async function startServer(
+  given: Settings,
+  log = createLog(given.logLevel),
+  nowMs = () => Date.now(),
+): Promise<Server> {
   const settings = { ...given };
   const opened: Closable[] = [];
   function keep<Resource extends Closable>(resource: Resource): Resource {
@@ -50,7 +55,7 @@ export async function startServer(given: Settings, log = createLog(given.logLeve
       model,
       db,
       parts,
-      nowMs: () => Date.now(),
+      nowMs,
       onFault,
       onChange: (companyId) => signals.send(db, changesOf(companyId)).catch(onFault),
       async onRejected(...rejection) {
