@@ -12,6 +12,7 @@ import { checkPort, listen } from './platform/http/listen';
 import { createJobs } from './platform/jobs';
 import { createLog } from './platform/log';
 import { createMailer } from './platform/mail/mailer';
+import { createPrinter } from './platform/pdf/printer';
 import { openPostgres } from './platform/postgres/open';
 import { createSecrets, findSecrets } from './platform/secrets';
 import { publicUrlOf, type Settings } from './platform/settings';
@@ -64,7 +65,7 @@ export async function startServer(
     });
     const files = diskStore(settings.dataDir);
     const mail = createMailer(settings, db, secrets);
-    const services: Services = { settings, log, secrets, db, sync, signals, files, mail, jobs };
+    const services: Services = { settings, log, secrets, db, sync, signals, files, mail, jobs, print: createPrinter() };
     const features: ReturnType<Feature>[] = FEATURES.map((feature) => feature(services));
     parts.push(...features.flatMap((feature) => feature.parts ?? []));
 

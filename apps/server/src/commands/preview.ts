@@ -9,9 +9,10 @@ import { contentSchema, freeze, type Snapshot } from '@trades/domain/invoicing/s
 import { Refusal } from '@trades/kernel';
 import * as z from 'zod';
 import { DEMO_FIRM, drawDemoLogo } from '../features/demo/firm';
-import { createPrinter } from '../features/invoicing/pdf/printer';
+import { documentPaper } from '../features/invoicing/paper';
 import { previewFile } from '../features/invoicing/preview-file';
 import { explainAs, OperatorError } from '../platform/operator-error';
+import { createPrinter } from '../platform/pdf/printer';
 
 const FILE_BYTES_MAX = 32 * 1024 * 1024;
 const NAMED_FAULTS_MAX = 5;
@@ -55,7 +56,7 @@ async function readInvoice(file: string, now: string): Promise<Snapshot> {
 }
 
 async function writePdf(snapshot: Snapshot, folder: string, now: string): Promise<void> {
-  const pdf = await createPrinter()(snapshot, drawDemoLogo, now).catch((error) => {
+  const pdf = await createPrinter()(documentPaper(snapshot), drawDemoLogo, now).catch((error) => {
     throw error instanceof Refusal ? new OperatorError(`No embedded font can draw ${error.details.characters}`) : error;
   });
   const path = join(folder, 'document.pdf');

@@ -5,6 +5,7 @@ import type { Http } from './http/routes';
 import type { JobHandler, Jobs } from './jobs';
 import type { Log } from './log';
 import type { Mailer } from './mail/mailer';
+import type { Printer } from './pdf/printer';
 import type { Signals } from './postgres/signals';
 import type { Secrets } from './secrets';
 import type { Settings } from './settings';
@@ -20,6 +21,7 @@ export interface Services {
   files: FileStore;
   mail: Mailer;
   jobs: Jobs;
+  print: Printer;
 }
 
 export type Feature = (services: Services) => {

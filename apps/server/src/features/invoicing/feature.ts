@@ -8,21 +8,17 @@ import { draftPdfRoutes } from './draft-pdf';
 import { issuePart } from './issue';
 import { issueRoutes } from './issue-routes';
 import { numberRoutes } from './numbers';
-import { createPrinter } from './pdf/printer';
 
-export const invoicingFeature: Feature = (services) => {
-  const print = createPrinter();
-  return {
-    routes(http) {
-      issueRoutes(http, services);
-      draftPdfRoutes(http, services, print);
-      numberRoutes(http, services);
-    },
-    parts: [
-      issuePart(services, print),
-      afterCommand(sendDocument, (context, { id }) => queueDelivery(context, services.jobs, id)),
-    ],
-    fileOwners: [fileOwner(document, 'pdfHash', ({ number }) => ({ type: 'application/pdf', name: `${number}.pdf` }))],
-    jobs: [deliveryJob(services)],
-  };
-};
+export const invoicingFeature: Feature = (services) => ({
+  routes(http) {
+    issueRoutes(http, services);
+    draftPdfRoutes(http, services);
+    numberRoutes(http, services);
+  },
+  parts: [
+    issuePart(services),
+    afterCommand(sendDocument, (context, { id }) => queueDelivery(context, services.jobs, id)),
+  ],
+  fileOwners: [fileOwner(document, 'pdfHash', ({ number }) => ({ type: 'application/pdf', name: `${number}.pdf` }))],
+  jobs: [deliveryJob(services)],
+});

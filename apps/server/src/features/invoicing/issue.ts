@@ -7,14 +7,13 @@ import { refuse } from '@trades/kernel';
 import { afterCommand, type Commit, type ServerPart } from '@trades/sync/server';
 import { drawNumber } from '../../platform/counters';
 import type { Services } from '../../platform/feature';
-import type { FileStore } from '../../platform/files/store';
 import { queueDelivery } from './deliver';
-import type { Printer } from './pdf/printer';
+import { documentPaper } from './paper';
 
 /** Numbers, freezes and renders a document that `issueDocument` has locked. A refusal gives the number back. */
 export async function finishIssuing(
   { tx, db, now }: Commit,
-  { files, print }: { files: FileStore; print: Printer },
+  { files, print }: Pick<Services, 'files' | 'print'>,
   companyId: string,
   id: string,
 ): Promise<void> {
@@ -27,7 +26,10 @@ export async function finishIssuing(
   if ((await tx.list(document, { number })).length > 0) refuse('number.taken', { number });
 
   const snapshot = snapshotOf(draft, issueDate, number);
-  const pdfHash = await files.put(companyId, await print(snapshot, (hash) => files.get(companyId, hash), now));
+  const pdfHash = await files.put(
+    companyId,
+    await print(documentPaper(snapshot), (hash) => files.get(companyId, hash), now),
+  );
   const { dueDate, totals } = snapshot;
   await tx.update(document, id, {
     status: 'issued',
@@ -41,7 +43,7 @@ export async function finishIssuing(
   });
 }
 
-export const issuePart = ({ files, jobs }: Services, print: Printer): ServerPart =>
+export const issuePart = ({ files, jobs, print }: Services): ServerPart =>
   afterCommand(issueDocument, async (context, { id, deliveryId }) => {
     if ((await context.tx.get(document, id)).status === 'issuing') {
       // The customer may hold it under a number that the restored server does not know.

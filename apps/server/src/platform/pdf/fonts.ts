@@ -10,7 +10,7 @@ export interface Face {
 }
 
 /** For each weight, the faces in the order in which a character is looked for. */
-export type Fonts = Record<'regular' | 'bold', [Face, ...Face[]]>;
+export type Fonts = Record<'regular' | 'bold', [text: Face, signs: Face]>;
 
 // PDFKit would set their words in the wrong order.
 const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Nko}]/u;

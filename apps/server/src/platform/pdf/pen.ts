@@ -3,6 +3,7 @@ import { INK, LEFT, lineHeight, RIGHT_MARGIN, type Style } from './style';
 
 // Soft hyphens, direction marks and the like arrive with pasted text, and have no shape.
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+const PLACEHOLDER = '\ufffd';
 const AFTER_BREAK = /(?<=[^§] |\p{L}[-/])(?! )/u;
 
 /** Measures and draws single lines. PDFKit's own wrapping knows neither a second font nor a row that spans pages. */
@@ -69,11 +70,13 @@ export class Pen {
 
   private runs(text: string, { weight }: Style): { face: Face; text: string }[] {
     const runs: { face: Face; text: string }[] = [];
-    for (const character of text.replace(INVISIBLE, '').replace(/[\t\n]/g, ' ')) {
-      const face = this.fonts[weight].find(({ widths }) => widths.has(character));
+    for (const wanted of text.replace(INVISIBLE, '').replace(/[\t\n]/g, ' ')) {
+      const found = this.fonts[weight].find(({ widths }) => widths.has(wanted));
+      if (!found) this.undrawable.add(wanted);
+      const face = found ?? this.fonts[weight][1];
+      const character = found ? wanted : PLACEHOLDER;
       const last = runs.at(-1);
-      if (!face) this.undrawable.add(character);
-      else if (last?.face === face) last.text += character;
+      if (last?.face === face) last.text += character;
       else runs.push({ face, text: character });
     }
     return runs;

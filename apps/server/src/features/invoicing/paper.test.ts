@@ -1,14 +1,15 @@
 import { snapshotOf } from '@trades/domain/invoicing/draft';
 import { expect, test } from 'vitest';
-import { draftOf, item, untaxed } from '../../../../../../tests/support/drafts';
-import { readPdf } from '../../../../../../tests/support/pdf';
-import { drawDemoLogo } from '../../demo/firm';
-import { createPrinter } from './printer';
+import { draftOf, item, untaxed } from '../../../../../tests/support/drafts';
+import { readPdf } from '../../../../../tests/support/pdf';
+import { createPrinter } from '../../platform/pdf/printer';
+import { drawDemoLogo } from '../demo/firm';
+import { documentPaper } from './paper';
 
 const printer = createPrinter();
 const render = (lines, changes) =>
   printer(
-    { ...snapshotOf(draftOf(lines, changes), '2027-01-25', 'RE-2027-0001'), logoHash: 'logo' },
+    documentPaper({ ...snapshotOf(draftOf(lines, changes), '2027-01-25', 'RE-2027-0001'), logoHash: 'logo' }),
     drawDemoLogo,
     '2027-01-25T09:00:00Z',
   );

@@ -1,7 +1,4 @@
-import type { Printable } from '@trades/domain/invoicing/print/printable';
-import type { PrintedRow } from '@trades/domain/invoicing/print/rows';
-import { WORDS } from '@trades/domain/invoicing/words';
-import { holdsNextLine, type Strip } from './flow';
+import { holdsNextLine, type Strip, space } from './flow';
 import type { Pen } from './pen';
 import { INK, LEFT, lineHeight, mm, STYLES, type Style } from './style';
 
@@ -11,35 +8,61 @@ const DESCRIPTION_WIDTH_MIN = mm(42);
 
 const CARRY_HEIGHT = lineHeight(STYLES.aside) + 2 * PADDING;
 
+export interface TableRow {
+  /** By the columns' keys. Only `description` wraps. */
+  cells: Record<string, string>;
+  isHeading?: boolean;
+  /** Small lines under the description. */
+  details?: string[];
+  /** The sum up to and including this row. */
+  carried?: string;
+}
+
+export interface Table {
+  /** One of them has the key `description`. */
+  columns: { key: string; label: string; align: 'left' | 'right' }[];
+  rows: TableRow[];
+  sums: { label: string; value: string; strong: boolean }[];
+  /** The labels under which a page break shows the rows' `carried`. */
+  carry?: { forward: string; brought: string };
+}
+
 /** Each column is as wide as its content, and the description takes the rest. Very long figures shrink the type. */
-function measureColumns(pen: Pen, { columns, rows }: Printable) {
+function measureColumns(pen: Pen, { columns, rows }: Table) {
   const widths = columns.map(({ key, label }) =>
     key === 'description'
       ? 0
-      : Math.max(pen.width(label, STYLES.columnHead), ...rows.map((row) => pen.width(row[key], STYLES.body))),
+      : Math.max(
+          pen.width(label, STYLES.columnHead),
+          ...rows.map((row) => pen.width(row.cells[key] ?? '', STYLES.body)),
+        ),
   );
   const room = pen.right - LEFT - GAP * (columns.length - 1);
   const taken = widths.reduce((all, width) => all + width);
   const scale = Math.min(1, (room - DESCRIPTION_WIDTH_MIN) / taken);
-  const text = { left: LEFT + (widths[0] ?? 0) * scale + GAP, width: room - taken * scale };
+  const textWidth = room - taken * scale;
 
   let left = LEFT;
   const placed = columns.map((column, index) => {
-    const width = column.key === 'description' ? text.width : (widths[index] ?? 0) * scale;
+    const width = column.key === 'description' ? textWidth : (widths[index] ?? 0) * scale;
     const x = column.align === 'left' ? left : left + width;
     left += width + GAP;
     return { ...column, x };
   });
-  return { columns: placed, text, scaled: (style: Style) => ({ ...style, size: style.size * scale }) };
+  return { columns: placed, textWidth, scaled: (style: Style) => ({ ...style, size: style.size * scale }) };
 }
 
-function rowStrips(pen: Pen, row: PrintedRow, { columns, text, scaled }: ReturnType<typeof measureColumns>): Strip[] {
-  const isHeading = row.kind === 'heading';
+function rowStrips(
+  pen: Pen,
+  row: TableRow,
+  { columns, textWidth, scaled }: ReturnType<typeof measureColumns>,
+): Strip[] {
+  const { isHeading, details = [] } = row;
   const style = scaled(isHeading ? STYLES.strong : STYLES.body);
-  const wrapped = (words: string, style: Style) => pen.wrap(words, style, text.width).map((line) => ({ line, style }));
+  const wrapped = (words: string, style: Style) => pen.wrap(words, style, textWidth).map((line) => ({ line, style }));
   const lines = [
-    ...wrapped(row.description, style),
-    ...row.details.flatMap((each) => wrapped(each, scaled(STYLES.small))),
+    ...wrapped(row.cells.description ?? '', style),
+    ...details.flatMap((each) => wrapped(each, scaled(STYLES.small))),
   ];
 
   return lines.map((each, index) => {
@@ -52,7 +75,7 @@ function rowStrips(pen: Pen, row: PrintedRow, { columns, text, scaled }: ReturnT
       draw(top) {
         for (const { key, x, align } of columns) {
           if (key === 'description') pen.write(each.line, each.style, x, top + above);
-          else if (index === 0) pen.write(row[key], style, x, top + above, align);
+          else if (index === 0) pen.write(row.cells[key] ?? '', style, x, top + above, align);
         }
         if (isLast) pen.rule(top + height);
       },
@@ -60,7 +83,7 @@ function rowStrips(pen: Pen, row: PrintedRow, { columns, text, scaled }: ReturnT
   });
 }
 
-function sumStrips(pen: Pen, { sums }: Printable): Strip[] {
+function sumStrips(pen: Pen, { sums }: Table): Strip[] {
   const styleOf = (strong: boolean) => (strong ? STYLES.title : STYLES.body);
   const widths = sums.map(({ label, value, strong }) => pen.width(label + value, styleOf(strong)) + 2 * GAP);
   const left = pen.right - Math.max(mm(72), ...widths);
@@ -78,10 +101,10 @@ function sumStrips(pen: Pen, { sums }: Printable): Strip[] {
   });
 }
 
-/** The lines and their sums. A page that breaks them repeats the head, and carries the sum over. */
-export function table(pen: Pen, printable: Printable): Strip[] {
-  const words = WORDS[printable.language];
-  const measured = measureColumns(pen, printable);
+/** The rows and their sums. A page that breaks them repeats the head, and carries the sum over. */
+export function table(pen: Pen, given: Table): Strip[] {
+  const { rows, carry: labels } = given;
+  const measured = measureColumns(pen, given);
   const headHeight = lineHeight(STYLES.columnHead) + PADDING;
   const head: Strip = {
     height: headHeight,
@@ -99,14 +122,13 @@ export function table(pen: Pen, printable: Printable): Strip[] {
       if (isRuled) pen.rule(top + CARRY_HEIGHT);
     },
   });
-  const breakAfter = (row: PrintedRow | undefined): Strip['atBreak'] =>
+  const breakAfter = (row: TableRow | undefined): Strip['atBreak'] =>
     row &&
-    (() => ({
-      foot: carry(words.carriedForward, row.carried, false),
-      head: [head, carry(words.broughtForward, row.carried, true)],
-    }));
+    (() =>
+      labels && row.carried
+        ? { foot: carry(labels.forward, row.carried, false), head: [head, carry(labels.brought, row.carried, true)] }
+        : { foot: space(0), head: [head] });
 
-  const { rows } = printable;
   // A row's amount stands on its first line, so a break within the row carries it too.
   const body = rows.flatMap((row, index) =>
     rowStrips(pen, row, measured).map((strip, line) => ({
@@ -116,5 +138,5 @@ export function table(pen: Pen, printable: Printable): Strip[] {
   );
   const last = body.at(-1);
   if (last) last.keepWithNext = true;
-  return [head, ...body, ...sumStrips(pen, printable)];
+  return [head, ...body, ...sumStrips(pen, given)];
 }

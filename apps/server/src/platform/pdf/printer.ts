@@ -1,9 +1,8 @@
-import { printableOf } from '@trades/domain/invoicing/print/printable';
-import type { Snapshot } from '@trades/domain/invoicing/snapshot';
 import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 import { type Fonts, openFonts } from './fonts';
 import { LOGO_BOX } from './letterhead';
+import type { Paper } from './paper';
 import { renderPdf } from './render';
 
 const LOGO_DOTS_PER_POINT = 300 / 72;
@@ -20,8 +19,8 @@ const forPrint = (logo: Buffer) =>
     .png()
     .toBuffer();
 
-/** Renders a snapshot. `readLogo` is asked only for a logo that is not at hand. */
-export type Printer = (snapshot: Snapshot, readLogo: (hash: string) => Promise<Buffer>, now: string) => Promise<Buffer>;
+/** `readLogo` is asked only for a logo that is not at hand. */
+export type Printer = (paper: Paper, readLogo: (hash: string) => Promise<Buffer>, now: string) => Promise<Buffer>;
 
 /** Keeps the parsed fonts and the prepared logos from one document to the next. */
 export function createPrinter(): Printer {
@@ -31,9 +30,9 @@ export function createPrinter(): Printer {
     sizeCalculation: (logo) => logo.length,
     fetchMethod: (hash, _stale, { context: readLogo }) => readLogo(hash).then(forPrint),
   });
-  return async (snapshot, readLogo, now) => {
-    const logo = snapshot.logoHash ? await logos.fetch(snapshot.logoHash, { context: readLogo }) : undefined;
+  return async (paper, readLogo, now) => {
+    const logo = paper.logoHash ? await logos.fetch(paper.logoHash, { context: readLogo }) : undefined;
     fonts ??= openFonts();
-    return renderPdf(printableOf(snapshot), await fonts, logo, now);
+    return renderPdf(paper, await fonts, logo, now);
   };
 }

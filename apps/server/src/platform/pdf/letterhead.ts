@@ -1,4 +1,4 @@
-import type { Printable } from '@trades/domain/invoicing/print/printable';
+import type { Paper } from './paper';
 import type { Pen } from './pen';
 import { INK, LEFT, lineHeight, mm, STYLES, type Style } from './style';
 
@@ -22,7 +22,7 @@ function fit(pen: Pen, texts: string[], style: Style, box: { width: number; heig
   return fit(pen, texts, { ...style, size: style.size * 0.95 }, box);
 }
 
-function drawInfo(pen: Pen, { info }: Printable): number {
+function drawInfo(pen: Pen, { info }: NonNullable<Paper['letter']>): number {
   let top = INFO.top;
   for (const { label, value } of info) {
     const room = pen.right - INFO.left - pen.width(label, STYLES.aside) - mm(2);
@@ -34,10 +34,10 @@ function drawInfo(pen: Pen, { info }: Printable): number {
   return top;
 }
 
-/** Draws the top of the first page, and gives the height at which the letter starts. */
-export function drawLetterhead(pen: Pen, printable: Printable, logo: Buffer | undefined): number {
+/** Draws the top of the first page, and gives the height at which the content starts. */
+export function drawLetterhead(pen: Pen, paper: Paper, logo: Buffer | undefined): number {
   const logoLeft = pen.right - LOGO_BOX.width;
-  const firm = fit(pen, [printable.sellerName], STYLES.firm, {
+  const firm = fit(pen, [paper.firmName], STYLES.firm, {
     ...BAND,
     width: (logo ? logoLeft - mm(5) : pen.right) - LEFT,
   });
@@ -50,12 +50,14 @@ export function drawLetterhead(pen: Pen, printable: Printable, logo: Buffer | un
     });
   }
 
-  const sender = fit(pen, [printable.senderLine], STYLES.fine, { ...ADDRESS, height: mm(14) });
+  const { letter } = paper;
+  if (!letter) return BAND.top + BAND.height + mm(7);
+  const sender = fit(pen, [letter.senderLine], STYLES.fine, { ...ADDRESS, height: mm(14) });
   pen.writeLines(sender.lines, sender.style, LEFT, ADDRESS.top - sender.height - 5);
   pen.rule(ADDRESS.top - 3, { to: LEFT + ADDRESS.width });
-  const address = fit(pen, printable.address, STYLES.address, ADDRESS);
+  const address = fit(pen, letter.address, STYLES.address, ADDRESS);
   pen.writeLines(address.lines, address.style, LEFT, ADDRESS.top);
 
-  for (const y of MARKS[printable.paper]) pen.rule(y, { from: mm(5), to: mm(9), color: INK.secondary });
-  return Math.max(SUBJECT_TOP, drawInfo(pen, printable) + mm(6));
+  for (const y of MARKS[paper.size]) pen.rule(y, { from: mm(5), to: mm(9), color: INK.secondary });
+  return Math.max(SUBJECT_TOP, drawInfo(pen, letter) + mm(6));
 }

@@ -1,5 +1,5 @@
-import type { Printable } from '@trades/domain/invoicing/print/printable';
 import { oneLine } from './letterhead';
+import type { Paper } from './paper';
 import type { Pen } from './pen';
 import { LEFT, lineHeight, mm, STYLES } from './style';
 
@@ -18,16 +18,16 @@ function widthMaxOf(widths: number[], room: number): number {
 }
 
 /** Measured once, and drawn on every page. */
-export function footer(pen: Pen, printable: Printable): { top: number; draw(): void } {
+export function footer(pen: Pen, paper: Paper): { top: number; draw(): void } {
   const style = STYLES.fine;
   const room = pen.right - LEFT;
   const widthOf = (lines: string[]) => Math.max(...lines.map((line) => pen.width(line, style)));
-  const given = printable.footer.map((column) => column.map(oneLine));
+  const given = paper.footer.map((column) => column.map(oneLine));
   const widthMax = widthMaxOf(given.map(widthOf), room - GAP_MIN * (given.length - 1));
   const columns = given.map((column) => column.flatMap((line) => pen.wrap(line, style, widthMax)));
   const gap = columns.reduce((rest, column) => rest - widthOf(column), room) / Math.max(1, columns.length - 1);
 
-  const legal = printable.legalFooter ? pen.wrap(printable.legalFooter.replace(/\s+/g, ' '), style, room) : [];
+  const legal = paper.legalFooter ? pen.wrap(paper.legalFooter.replace(/\s+/g, ' '), style, room) : [];
   const legalTop = pen.pdf.page.height - BOTTOM_MARGIN - legal.length * lineHeight(style);
   const columnsTop = legalTop - 3 - Math.max(...columns.map(({ length }) => length)) * lineHeight(style);
   const top = columnsTop - 6;
