@@ -3,7 +3,7 @@ import type { Language } from '../company/contact';
 import { hasProfile } from '../company/country';
 import { document } from './document';
 import { contentOf, type Draft } from './draft';
-import { LINES_MAX } from './fields';
+import { type DocumentKind, LINES_MAX } from './fields';
 import { isChargeable } from './tax';
 import { computeTotals, hasPrice } from './totals';
 
@@ -56,29 +56,40 @@ const AUSTRIAN_BUYER_ID_ABOVE = 10_000;
 const open = (checks: Partial<Record<GapCode, boolean>>): Gap[] =>
   Object.entries(checks).flatMap(([code, isOpen]) => (isOpen ? [{ code: code as GapCode }] : []));
 
+type Seller = ReturnType<typeof contentOf>['seller'];
+
+const needsVatId = ({ country, taxScheme }: Seller, kind: DocumentKind) =>
+  kind !== 'quote' && hasProfile(country) && country !== 'DE' && taxScheme === 'standard';
+
+/** What a company must still say about itself before it can issue a document of this kind. */
+export function sellerGaps(seller: Seller, kind: DocumentKind): Gap[] {
+  const isGerman = seller.country === 'DE';
+  const isRegistered = seller.legalForm === 'registered';
+  return open({
+    'company.street': !seller.street,
+    'company.postcode': hasProfile(seller.country) && !seller.postcode,
+    'company.city': !seller.city,
+    'company.taxNumber': kind !== 'quote' && isGerman && !seller.taxNumber && !seller.vatId,
+    'company.vatId': needsVatId(seller, kind) && !seller.vatId,
+    'company.registeredSeat': isRegistered && hasProfile(seller.country) && !seller.registeredSeat,
+    'company.registerCourt': isRegistered && (isGerman || seller.country === 'AT') && !seller.registerCourt,
+    'company.registerNumber': isRegistered && !seller.registerNumber,
+    'company.directors': isRegistered && isGerman && !seller.directors,
+  });
+}
+
 /** What stands between a draft and a lawful document. Issuing refuses until the list is empty. */
 export function gapsIn(draft: Draft, { byMail }: { byMail: boolean }): Gap[] {
   const content = contentOf(draft);
   const { seller, buyer, lines } = content;
   const { gross, vatBreakdown } = computeTotals(content);
   const isInvoice = content.kind !== 'quote';
-  const isGerman = seller.country === 'DE';
   const isAustrian = seller.country === 'AT';
-  const isRegistered = seller.legalForm === 'registered';
   const isReversed = vatBreakdown.some(({ category }) => category === 'AE');
-  const needsSellerId = isInvoice && hasProfile(seller.country) && !isGerman && seller.taxScheme === 'standard';
+  const needsSellerId = needsVatId(seller, content.kind);
   const isLargeAustrian = isAustrian && buyer.kind !== 'consumer' && Big(gross).gt(AUSTRIAN_BUYER_ID_ABOVE);
 
   const ofDocument = open({
-    'company.street': !seller.street,
-    'company.postcode': hasProfile(seller.country) && !seller.postcode,
-    'company.city': !seller.city,
-    'company.taxNumber': isInvoice && isGerman && !seller.taxNumber && !seller.vatId,
-    'company.vatId': needsSellerId && !seller.vatId,
-    'company.registeredSeat': isRegistered && hasProfile(seller.country) && !seller.registeredSeat,
-    'company.registerCourt': isRegistered && (isGerman || isAustrian) && !seller.registerCourt,
-    'company.registerNumber': isRegistered && !seller.registerNumber,
-    'company.directors': isRegistered && isGerman && !seller.directors,
     'company.mailReady': byMail && !draft.company.mailReady,
     'customer.street': !buyer.street,
     'customer.postcode': hasProfile(buyer.country) && !buyer.postcode,
@@ -99,5 +110,5 @@ export function gapsIn(draft: Draft, { byMail }: { byMail: boolean }): Gap[] {
       'line.taxCategory': hasPrice(line) && !isChargeable(seller, line),
     }).map((gap) => ({ ...gap, line: { id: line.id, position: line.position } })),
   );
-  return [...ofDocument, ...ofLines];
+  return [...sellerGaps(seller, content.kind), ...ofDocument, ...ofLines];
 }
