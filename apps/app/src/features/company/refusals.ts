@@ -14,6 +14,9 @@ export const refusals = defineTexts({
     'mail.recipientRefused': 'The mail server refused the recipient’s address.',
     'mail.refused': 'The mail server refused the mail.',
     'mail.unconfirmed': 'The connection broke before the mail server confirmed. The mail may have arrived.',
+    'mail.passwordMissing': 'Enter the password for this user name.',
+    'logo.tooLarge': 'This picture is too large. Use one under 8 MB and 50 megapixels.',
+    'logo.unreadable': 'The logo could not be read. Use a PNG, JPEG or WebP picture.',
   },
   de: {
     'company.sharedPrefix': 'Das Präfix {{prefix}} kommt zweimal vor. Jede Belegart braucht ein eigenes.',
@@ -29,5 +32,8 @@ export const refusals = defineTexts({
     'mail.recipientRefused': 'Der Mailserver hat die Empfängeradresse abgelehnt.',
     'mail.refused': 'Der Mailserver hat die E-Mail abgelehnt.',
     'mail.unconfirmed': 'Die Verbindung brach ab, bevor der Mailserver bestätigt hat. Die E-Mail kann angekommen sein.',
+    'mail.passwordMissing': 'Geben Sie das Passwort zu diesem Benutzernamen ein.',
+    'logo.tooLarge': 'Dieses Bild ist zu groß. Verwenden Sie eines unter 8 MB und 50 Megapixeln.',
+    'logo.unreadable': 'Das Logo ließ sich nicht lesen. Verwenden Sie ein Bild als PNG, JPEG oder WebP.',
   },
 });

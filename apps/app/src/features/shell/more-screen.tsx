@@ -4,6 +4,7 @@ import { Avatar, Icon, ListRow, Screen, Stack, useTheme } from '@trades/ui';
 import { useRow } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { useActor, useCompany } from '../../platform/session/device-context';
+import { OwnAccountRows } from '../accounts/own-account';
 import { LanguageChoice } from './language-choice';
 import { OFFICE_GROUPS } from './places';
 import { SignOutButton } from './sign-out-button';
@@ -28,6 +29,7 @@ export function MoreScreen() {
           <ListRow key={name} leading={<Icon name={icon} />} title={t(name)} href={href} />
         ))}
         <ListRow leading={<Icon name="retry" />} title={t('sync')} href="/sync" />
+        <OwnAccountRows />
       </Stack>
       <LanguageChoice />
       <Stack align={isOffice ? 'start' : undefined}>

@@ -24,6 +24,12 @@ export const refusals = defineTexts({
     'input.range': 'This is outside the allowed range.',
     'input.timeZone': 'Choose a time zone such as Europe/Berlin.',
     'input.vatId': 'Enter a VAT ID such as DE123456789.',
+    'request.malformed': 'The server did not understand the app. Update the app, then try again.',
+    'request.tooLarge': 'This is too large to send.',
+    'request.tooMany': 'There were too many attempts. Wait a while, then try again.',
+    'request.unknownPath': 'The server does not offer this. It may need an update.',
+    'server.fault': 'Something went wrong on the server. Try again, or tell whoever runs it.',
+    'server.unavailable': 'The server is busy or restarting. Try again in a moment.',
   },
   de: {
     'failure.unexpected': 'Das hat nicht geklappt. Bitte versuchen Sie es noch einmal. ({{cause}})',
@@ -48,5 +54,13 @@ export const refusals = defineTexts({
     'input.range': 'Das liegt außerhalb des erlaubten Bereichs.',
     'input.timeZone': 'Wählen Sie eine Zeitzone wie Europe/Berlin.',
     'input.vatId': 'Geben Sie eine USt-IdNr. wie DE123456789 ein.',
+    'request.malformed':
+      'Der Server hat die App nicht verstanden. Aktualisieren Sie die App und versuchen Sie es noch einmal.',
+    'request.tooLarge': 'Das ist zu groß zum Senden.',
+    'request.tooMany': 'Es gab zu viele Versuche. Warten Sie eine Weile und versuchen Sie es dann noch einmal.',
+    'request.unknownPath': 'Der Server bietet das nicht an. Er braucht vielleicht ein Update.',
+    'server.fault':
+      'Auf dem Server ist ein Fehler aufgetreten. Versuchen Sie es noch einmal oder melden Sie es dem Betreiber.',
+    'server.unavailable': 'Der Server ist ausgelastet oder startet neu. Versuchen Sie es gleich noch einmal.',
   },
 });
