@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Entity, Row } from '@trades/kernel';
 import type { Query } from '@trades/sync/device';
 import { useOpenDevice } from '../session/device-context';
+import type { Store } from './store';
 
 /** The matching rows of the device's database, kept current. Absent for the instant of the first read. */
 export function useRows<E extends Entity>(entity: E, query: Query<E> = {}): Row<E>[] | undefined {
@@ -11,6 +12,16 @@ export function useRows<E extends Entity>(entity: E, query: Query<E> = {}): Row<
     queryFn: () => store.select(entity, query),
     placeholderData: keepPreviousData,
   }).data;
+}
+
+/** One result from several tables, which never shows half read. `key` names it and all that it depends on. */
+export function useRead<Result>(
+  entities: Entity[],
+  key: unknown[],
+  read: (store: Store) => Promise<Result>,
+): Result | undefined {
+  const { store } = useOpenDevice();
+  return useQuery({ queryKey: ['local', entities.map(({ name }) => name), ...key], queryFn: () => read(store) }).data;
 }
 
 /** `null` if there is no such row, and absent for the instant of the first read. */

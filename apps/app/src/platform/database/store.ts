@@ -1,5 +1,6 @@
-import { appSchema, Database, Model, tableSchema } from '@nozbe/watermelondb';
-import type { Entity } from '@trades/kernel';
+import { appSchema, Database, Model, Q, tableSchema } from '@nozbe/watermelondb';
+import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
+import type { Entity, Row } from '@trades/kernel';
 import { DEVICE_ENTITIES, type DeviceStore, type Query, type StoredRow } from '@trades/sync/device';
 import { sqliteAdapter } from './adapter';
 import { columnsOf, toRow } from './columns';
@@ -8,6 +9,12 @@ import { migrate, tableSpec } from './migrate';
 import { toClauses, toStatement } from './statements';
 
 export interface Store extends DeviceStore {
+  /** Reads only `fields` and the id, for a long list of rows that each hold much more. */
+  pick<E extends Entity, Field extends keyof Row<E> & string>(
+    entity: E,
+    fields: readonly Field[],
+    where?: Query<E>['where'],
+  ): Promise<Pick<Row<E>, Field | 'id'>[]>;
   count<E extends Entity>(entity: E, where?: Query<E>['where']): Promise<number>;
   /** `listener` is told the names of the entities that each write changed. */
   observe(listener: (entityNames: Set<string>) => void): () => void;
@@ -41,6 +48,14 @@ export async function openStore(driver: SqliteDriver, ownEntities: readonly Enti
       const columns = columnsOf(entity);
       const raws = await find(entity, query).unsafeFetchRaw();
       return raws.map((raw) => toRow(columns, raw) as StoredRow<E>);
+    },
+
+    async pick(entity, fields, where) {
+      const columns = columnsOf(entity).filter(({ key }) => fields.some((field) => field === key));
+      const [wholeRows] = encodeQuery(find(entity, { where }).serialize());
+      const sql = `select "id", ${columns.map(({ name }) => `"${name}"`)} from (${wholeRows})`;
+      const raws = await database.get(entity.name).query(Q.unsafeSqlQuery(sql)).unsafeFetchRaw();
+      return raws.map((raw) => toRow(columns, raw) as StoredRow<typeof entity>);
     },
 
     count: (entity, where) => find(entity, { where }).fetchCount(),
