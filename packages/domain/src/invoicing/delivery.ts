@@ -25,5 +25,6 @@ export const delivery = entity('deliveries', {
 export type Delivery = Row<typeof delivery>;
 
 /** The one whose state a document shows: a later mailing settles an earlier failure. */
-export const latestDelivery = (deliveries: readonly Delivery[]): Delivery | undefined =>
-  [...deliveries].sort((a, b) => (a.requestedAt + a.id < b.requestedAt + b.id ? -1 : 1)).at(-1);
+export const latestDelivery = <Mailing extends Pick<Delivery, 'id' | 'requestedAt'>>(
+  deliveries: readonly Mailing[],
+): Mailing | undefined => [...deliveries].sort((a, b) => (a.requestedAt + a.id < b.requestedAt + b.id ? -1 : 1)).at(-1);

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { Delivery } from './delivery';
-import { type Document, isIssued } from './document';
+import type { Document } from './document';
 import type { Settlement } from './settlement';
 import { sum } from './totals';
 
@@ -31,17 +31,21 @@ export const balanceOf = ({ gross }: { gross: string }, settlements: History['se
     .toFixed(2);
 
 /** `today` is the date in the company's zone. `sent` is `open` once a mail server has taken the document. */
-export function stateOf(row: Document, { settlements, deliveries }: History, today: string): DocumentState {
-  if (!isIssued(row)) return row.status === 'draft' ? 'draft' : 'waiting';
-  if (row.status === 'accepted' || row.status === 'declined') return row.status;
+export function stateOf(
+  { kind, status, dueDate, gross }: Pick<Document, 'kind' | 'status' | 'dueDate' | 'gross'>,
+  { settlements, deliveries }: History,
+  today: string,
+): DocumentState {
+  if (dueDate === null || gross === null) return status === 'draft' ? 'draft' : 'waiting';
+  if (status === 'accepted' || status === 'declined') return status;
 
-  const isLate = today > row.dueDate;
+  const isLate = today > dueDate;
   const unanswered = deliveries.some(({ state }) => state === 'accepted') ? 'sent' : 'open';
-  if (row.kind === 'quote') return isLate ? 'expired' : unanswered;
+  if (kind === 'quote') return isLate ? 'expired' : unanswered;
 
-  const balance = Big(balanceOf(row, settlements));
-  const isCredit = Big(row.gross).lt(0);
+  const balance = Big(balanceOf({ gross }, settlements));
+  const isCredit = Big(gross).lt(0);
   if (isCredit ? balance.gte(0) : balance.lte(0)) return 'paid';
   if (isLate && !isCredit) return 'overdue';
-  return balance.abs().lt(Big(row.gross).abs()) ? 'partly_paid' : unanswered;
+  return balance.abs().lt(Big(gross).abs()) ? 'partly_paid' : unanswered;
 }

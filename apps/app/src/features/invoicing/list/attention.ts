@@ -1,0 +1,26 @@
+import { delivery } from '@trades/domain/invoicing/delivery';
+import { useRows } from '../../../platform/database/hooks';
+import { useToday } from '../../../platform/session/use-today';
+import { type Summary, useSummaries } from './use-summaries';
+
+const TROUBLED = ['retrying', 'failed', 'unknown'] as const;
+
+/** The oldest first. */
+export function useOverdueInvoices(): Summary[] | undefined {
+  return useSummaries({ kind: { not: 'quote' }, dueDate: { lt: useToday() } })
+    ?.filter(({ state }) => state === 'overdue')
+    .reverse();
+}
+
+/** The documents whose latest mail is retrying, failed or unconfirmed. One that was paid or answered did arrive. */
+export function useTroubledMail(): Summary[] | undefined {
+  const troubled = useRows(delivery, { where: { state: { in: TROUBLED } } });
+  const summaries = useSummaries({ id: { in: troubled?.map(({ documentId }) => documentId) ?? [] } });
+  return (
+    troubled &&
+    summaries?.filter(
+      (each) =>
+        troubled.some(({ id }) => id === each.delivery?.id) && !['paid', 'accepted', 'declined'].includes(each.state),
+    )
+  );
+}

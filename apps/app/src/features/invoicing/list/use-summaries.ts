@@ -1,0 +1,72 @@
+import { customer } from '@trades/domain/customers/customer';
+import { delivery, latestDelivery } from '@trades/domain/invoicing/delivery';
+import { document } from '@trades/domain/invoicing/document';
+import { documentLine, inOrder } from '@trades/domain/invoicing/line';
+import { settlement } from '@trades/domain/invoicing/settlement';
+import { balanceOf, stateOf } from '@trades/domain/invoicing/state';
+import { computeTotals } from '@trades/domain/invoicing/totals';
+import type { Query } from '@trades/sync/device';
+import { useRead } from '../../../platform/database/hooks';
+import type { Store } from '../../../platform/database/store';
+import { useToday } from '../../../platform/session/use-today';
+
+const LISTED = [
+  'kind',
+  'status',
+  'customerId',
+  'title',
+  'discountPercent',
+  'number',
+  'issueDate',
+  'dueDate',
+  'gross',
+] as const;
+// Beyond this, naming each id costs more than reading a few columns of the table.
+const NAMED_IDS_MAX = 500;
+
+type Where = Query<typeof document>['where'];
+export type Summary = Awaited<ReturnType<typeof readSummaries>>[number];
+
+const among = (ids: string[] = []) => (ids.length > NAMED_IDS_MAX ? undefined : { in: ids });
+
+function byDocument<Part extends { documentId: string }>(parts: Part[]): (id: string) => Part[] {
+  const groups = new Map<string, Part[]>(parts.map(({ documentId }) => [documentId, []]));
+  for (const part of parts) groups.get(part.documentId)?.push(part);
+  return (id) => groups.get(id) ?? [];
+}
+
+async function readSummaries(store: Store, where: Where, today: string) {
+  const documents = await store.pick(document, LISTED, where);
+  const documentId = among(documents.map(({ id }) => id));
+  const draftIds = documents.filter(({ gross }) => gross === null).map(({ id }) => id);
+  const [customers, settlementsOf, deliveriesOf, linesOf] = await Promise.all([
+    store.pick(customer, ['name'], { id: among(documents.map(({ customerId }) => customerId)) }),
+    store.pick(settlement, ['documentId', 'amount'], { documentId }).then(byDocument),
+    store.pick(delivery, ['documentId', 'state', 'requestedAt', 'cause'], { documentId }).then(byDocument),
+    store.select(documentLine, { where: { documentId: { in: draftIds } } }).then(byDocument),
+  ]);
+  const names = new Map(customers.map(({ id, name }) => [id, name]));
+  return documents
+    .map((row) => {
+      const history = { settlements: settlementsOf(row.id), deliveries: deliveriesOf(row.id) };
+      const { gross } = row;
+      return {
+        ...row,
+        customerName: names.get(row.customerId) ?? '',
+        state: stateOf(row, history, today),
+        delivery: latestDelivery(history.deliveries),
+        gross: gross ?? computeTotals({ ...row, lines: inOrder(linesOf(row.id)) }).gross,
+        balance: gross !== null && row.kind !== 'quote' ? balanceOf({ gross }, history.settlements) : null,
+        recency: row.number ? `${row.issueDate} ${row.number}` : `draft ${row.id}`,
+      };
+    })
+    .sort((a, b) => (a.recency < b.recency ? 1 : -1));
+}
+
+/** What a list shows of the matching documents, drafts first and then the newest. It reads no snapshot. */
+export function useSummaries(where: Where): Summary[] | undefined {
+  const today = useToday();
+  return useRead([document, customer, settlement, delivery, documentLine], ['summaries', where, today], (store) =>
+    readSummaries(store, where, today),
+  );
+}

@@ -1,0 +1,36 @@
+import type { Delivery } from '@trades/domain/invoicing/delivery';
+import type { DocumentState } from '@trades/domain/invoicing/state';
+import { Status, type StatusProps } from '@trades/ui';
+import { useTexts } from '../../platform/language';
+import { texts } from './texts';
+
+type Look = Omit<StatusProps, 'label'>;
+
+const STATES: Record<DocumentState, Look> = {
+  draft: { tone: 'neutral' },
+  waiting: { tone: 'waiting' },
+  open: { tone: 'action', icon: 'clock' },
+  sent: { tone: 'action', icon: 'send' },
+  partly_paid: { tone: 'action', icon: 'payment' },
+  paid: { tone: 'done' },
+  overdue: { tone: 'problem' },
+  accepted: { tone: 'done' },
+  declined: { tone: 'neutral', icon: 'rejected' },
+  expired: { tone: 'waiting', icon: 'calendar' },
+};
+
+const DELIVERIES: Record<Delivery['state'], Look> = {
+  queued: { tone: 'waiting' },
+  retrying: { tone: 'waiting', icon: 'retry' },
+  accepted: { tone: 'done' },
+  failed: { tone: 'problem' },
+  unknown: { tone: 'waiting', icon: 'warning' },
+};
+
+export function DocumentStatus({ state }: { state: DocumentState }) {
+  return <Status label={useTexts(texts)(`state.${state}`)} {...STATES[state]} />;
+}
+
+export function DeliveryStatus({ state }: Pick<Delivery, 'state'>) {
+  return <Status label={useTexts(texts)(`mail.${state}`)} {...DELIVERIES[state]} />;
+}
