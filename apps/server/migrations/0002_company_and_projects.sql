@@ -80,6 +80,7 @@ create table projects (
   status text not null,
   start_date date,
   end_date date,
+  vob_rule boolean,
   foreign key (company_id, customer_id) references customers initially deferred
 );
 create index on projects (company_id, customer_id);

@@ -2,6 +2,7 @@ import { accountsFeature } from './features/accounts/feature';
 import { companyFeature } from './features/company/feature';
 import { customersFeature } from './features/customers/feature';
 import { invoicingFeature } from './features/invoicing/feature';
+import { measurementsFeature } from './features/measurements/feature';
 import { syncFeature } from './features/sync/feature';
 import { teamFeature } from './features/team/feature';
 import { timeFeature } from './features/time/feature';
@@ -14,5 +15,6 @@ export const FEATURES: Feature[] = [
   syncFeature,
   customersFeature,
   timeFeature,
+  measurementsFeature,
   invoicingFeature,
 ];

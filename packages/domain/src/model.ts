@@ -2,7 +2,7 @@ import type { Model } from '@trades/kernel';
 import { company } from './company/company';
 import { customer } from './customers/customer';
 import { invoicing } from './invoicing/model';
-import { measurement, measurementRow } from './measurements/measurement';
+import { measurements } from './measurements/model';
 import { assignment } from './planning/assignment';
 import { project } from './projects/project';
 import { task } from './projects/task';
@@ -30,8 +30,7 @@ export const model: Model = {
     report,
     reportItem,
     signature,
-    measurement,
-    measurementRow,
+    ...measurements.entities,
     ...invoicing.entities,
   ],
   commands: [
@@ -42,6 +41,7 @@ export const model: Model = {
     rejectTime,
     reopenTime,
     decideCorrection,
+    ...measurements.commands,
     ...invoicing.commands,
   ],
 };

@@ -9,7 +9,7 @@ export interface VatRates {
   source: string;
 }
 
-type Profile = Pick<Company, 'currency' | 'timeZone' | 'language' | 'paper'> & { vat: VatRates[] };
+type Profile = Pick<Company, 'currency' | 'timeZone' | 'language' | 'paper'> & { vat: VatRates[]; vobRule?: true };
 
 const PROFILES: Record<string, Profile> = {
   DE: {
@@ -17,6 +17,7 @@ const PROFILES: Record<string, Profile> = {
     timeZone: 'Europe/Berlin',
     language: 'de',
     paper: 'A4',
+    vobRule: true,
     vat: [
       { from: '2007-01-01', standard: '19', reduced: ['7'], source: '§ 12 Abs. 1 und 2 UStG' },
       { from: '2020-07-01', standard: '16', reduced: ['5'], source: '§ 28 Abs. 1 und 2 UStG' },
@@ -53,6 +54,8 @@ export const DOCUMENT_PREFIXES = {
 } satisfies Record<Language, Partial<Company>>;
 
 export const hasProfile = (country: string): boolean => country in PROFILES;
+
+export const measuresByVob = (country: string): boolean => PROFILES[country]?.vobRule ?? false;
 
 /** Nothing for a country without a profile, whose companies name their own rate. */
 export const vatRatesOn = (country: string, date: string): VatRates | undefined =>

@@ -1,4 +1,5 @@
 import { entity, field, initially, isAdmin, optional, type Row, refuse } from '@trades/kernel';
+import { measuresByVob } from '../company/country';
 
 export const PROJECT_STATUSES = ['planned', 'active', 'done', 'archived'] as const;
 
@@ -12,12 +13,14 @@ export const project = entity('projects', {
     status: initially('planned', field.oneOf(...PROJECT_STATUSES)),
     startDate: optional(field.date()),
     endDate: optional(field.date()),
+    /** Whether small openings stay in a measured area. Empty means as is usual in the company's country. */
+    vobRule: optional(field.bool()),
   },
   workerSees: { granted: 'id' },
   grants: { scope: 'customerId', to: 'holders' },
   together: [['startDate', 'endDate']],
   edit: {
-    fields: ['customerId', 'title', 'siteAddress', 'description', 'status', 'startDate', 'endDate'],
+    fields: ['customerId', 'title', 'siteAddress', 'description', 'status', 'startDate', 'endDate', 'vobRule'],
     createWith: [],
     deletable: true,
     allow: isAdmin,
@@ -29,3 +32,6 @@ export const project = entity('projects', {
 });
 
 export type Project = Row<typeof project>;
+
+export const usesVobRule = ({ vobRule }: Project, { country }: { country: string }): boolean =>
+  vobRule ?? measuresByVob(country);

@@ -9,8 +9,8 @@ export const siteRecordFields = {
   status: initially('draft', field.oneOf('draft', 'pending_ai', 'ai_failed', 'final')),
 };
 
-/** What a report's item and a measured row share. Workers see them, so they hold no price. */
-export const siteItemFields = {
+/** Workers see items, so they hold no price. */
+const siteItemFields = {
   projectId: field.ref('projects', 'archive'),
   sortKey: field.name(200),
   description: field.text(2000),

@@ -1,4 +1,7 @@
+import type { Company } from '@trades/domain/company/company';
 import type { Language } from '@trades/domain/company/contact';
+import { placeOf } from '@trades/domain/invoicing/print/parties';
+import { present } from '@trades/domain/invoicing/print/voice';
 import type { Strip } from './flow';
 import type { Pen } from './pen';
 
@@ -20,3 +23,11 @@ export interface Paper {
   /** Is told the characters that no font has, and may refuse the paper. Otherwise each prints as a placeholder. */
   onUndrawable?(characters: string[]): void;
 }
+
+/** For a paper that a worker may fetch, so without the firm's bank and tax details. */
+export const plainLetterhead = (company: Company) => ({
+  size: company.paper,
+  firmName: company.name,
+  logoHash: company.logoHash,
+  footer: [[present(company.name, ...placeOf(company), company.phone, company.email, company.website).join(' · ')]],
+});

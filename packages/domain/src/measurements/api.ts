@@ -1,0 +1,12 @@
+import { endpoint } from '../endpoint';
+import { linkFile } from '../files/api';
+import { measurement } from './measurement';
+
+export const linkSheetPdf = endpoint({
+  method: 'POST',
+  path: '/measurements/pdf-link',
+  summary: 'Get a short-lived link to a measurement sheet as a PDF, in its customer’s language',
+  access: 'member',
+  body: measurement.schema.pick({ id: true }),
+  response: linkFile.response,
+});
