@@ -4,12 +4,13 @@ import { defineTexts } from '../../platform/language/texts';
 import { refusals as accounts } from '../accounts/refusals';
 import { refusals as company } from '../company/refusals';
 import { refusals as invoicing } from '../invoicing/refusals';
+import { refusals as measurements } from '../measurements/refusals';
 import { refusals as projects } from '../projects/refusals';
 import { refusals as sync } from '../sync/refusals';
 import { refusals as team } from '../team/refusals';
 import { refusals as time } from '../time/refusals';
 
-const FEATURES = [general, accounts, company, invoicing, projects, sync, team, time];
+const FEATURES = [general, accounts, company, invoicing, measurements, projects, sync, team, time];
 
 const merged = (language: Language) =>
   Object.fromEntries(FEATURES.flatMap(({ sentences }) => Object.entries(sentences[language])));
