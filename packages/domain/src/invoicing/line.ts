@@ -1,5 +1,5 @@
 import { entity, field, isAdmin, optional, type Row } from '@trades/kernel';
-import { generateKeyBetween } from 'fractional-indexing';
+import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 import { checkDraft, document } from './document';
 import { lineFields } from './fields';
 import { checkTax } from './tax';
@@ -20,7 +20,7 @@ export const documentLine = entity('document_lines', {
   ],
   edit: {
     fields: Object.keys(lineFields) as (keyof typeof lineFields)[],
-    createWith: ['documentId'],
+    createWith: ['documentId', 'source', 'sourceId'],
     deletable: true,
     allow: isAdmin,
     guard: async (row, read) => checkDraft(await read.get(document, row.documentId)),
@@ -37,3 +37,17 @@ export const inOrder = (lines: readonly DocumentLine[]): DocumentLine[] =>
 /** The key of a line that follows all of `lines`. */
 export const sortKeyAfter = (lines: readonly DocumentLine[]): string =>
   generateKeyBetween(inOrder(lines).at(-1)?.sortKey, null);
+
+/** The new keys that put the line at `index` of `ordered` after the next one. */
+export function keysToMoveDown(ordered: readonly DocumentLine[], index: number): { id: string; sortKey: string }[] {
+  const [moved, passed, ...rest] = index < 0 ? [] : ordered.slice(index);
+  if (!moved || !passed) return [];
+  // No key lies between two equal ones, so the lines that share it move along.
+  const shifted = [moved, ...rest.filter(({ sortKey }) => sortKey === passed.sortKey)];
+  const keys = generateNKeysBetween(passed.sortKey, rest[shifted.length - 1]?.sortKey, shifted.length);
+  return shifted.map(({ id }, place) => ({ id, sortKey: keys[place] as string }));
+}
+
+/** A line that was added and never filled in. */
+export const isBlank = ({ kind, description, quantity, price }: DocumentLine): boolean =>
+  kind === 'item' && description === '' && quantity === null && price === null;

@@ -7,6 +7,7 @@ import { type Fix, useFix, useForm } from '../../platform/forms';
 import { useLanguage, useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useCompany, useDevice } from '../../platform/session/device-context';
+import { NextNumbers } from '../invoicing/next-numbers';
 import { BillingForm, DetailsForm, DocumentsForm } from './company-forms';
 import { MailSection } from './mail-section';
 import { TAB_SCHEMAS, TABS, type Tab, tabOf } from './tabs';
@@ -57,6 +58,7 @@ function CompanyTabs({ fix }: { fix?: Fix }) {
       {tab === 'details' && <DetailsForm form={forms.details} />}
       {tab === 'billing' && <BillingForm form={forms.billing} />}
       {tab === 'documents' && <DocumentsForm form={forms.documents} />}
+      {tab === 'documents' && <NextNumbers />}
       {tab === 'mail' && <MailSection />}
     </Screen>
   );

@@ -1,7 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
 import { removeLogo, uploadLogo } from '@trades/domain/company/api';
-import { company } from '@trades/domain/company/company';
-import { linkFile } from '@trades/domain/files/api';
 import { ConfirmDialog, Section, Text } from '@trades/ui';
 import { useState } from 'react';
 import { useAction } from '../../platform/forms';
@@ -9,26 +6,21 @@ import { useTexts } from '../../platform/language';
 import { useClient, useCompany } from '../../platform/session/device-context';
 import { LogoField } from './logo-field';
 import { texts } from './texts';
+import { useLogoLink } from './use-logo-link';
 
 export function LogoSection() {
   const t = useTexts(texts);
   const act = useAction();
   const client = useClient();
-  const { id, logoHash } = useCompany();
+  const { logoHash } = useCompany();
   const [removing, setRemoving] = useState(false);
-  const link = useQuery({
-    queryKey: ['logo', logoHash],
-    queryFn: () => client.call(linkFile, { entity: company.name, id, field: 'logoHash' }),
-    enabled: logoHash !== null,
-    // The link is short-lived.
-    gcTime: 0,
-  });
+  const link = useLogoLink();
   return (
     <Section title={t('logo')}>
       {!link.data && (link.isPaused || link.failureCount > 0) && <Text color="secondary">{t('logoOffline')}</Text>}
       <LogoField
         present={logoHash !== null}
-        uri={link.data && client.server + link.data.path}
+        uri={link.data}
         onPick={({ base64 }) => act(() => client.call(uploadLogo, { base64 }), { done: t('logoSaved') })}
         onRemove={() => setRemoving(true)}
       />

@@ -1,10 +1,14 @@
 import { document } from '@trades/domain/invoicing/document';
+import { documentLine } from '@trades/domain/invoicing/line';
+import { newLine } from '@trades/domain/invoicing/new-line';
 import type { Project } from '@trades/domain/projects/project';
+import { useTheme } from '@trades/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { FormDialog, FormSelect, useForm } from '../../../platform/forms';
 import { useTexts } from '../../../platform/language';
-import { useDevice } from '../../../platform/session/device-context';
+import { useCompany, useDevice } from '../../../platform/session/device-context';
+import { useToday } from '../../../platform/session/use-today';
 import { CustomerDialog } from '../../customers/customer-dialog';
 import { useCustomerOptions } from '../../customers/options';
 import { documentPath, type ListKind } from '../paths';
@@ -13,12 +17,18 @@ import { useProjectsOf } from '../use-projects-of';
 
 const schema = document.schema.pick({ customerId: true, projectId: true });
 
-/** Creates an empty draft, and opens it. */
+/** Creates a draft and opens it. The office's grid gets a first line to type into. */
 export function useStartDraft() {
   const device = useDevice();
+  const company = useCompany();
+  const today = useToday();
+  const { isOffice } = useTheme();
   return async (kind: ListKind, customerId: string, project?: Project | null) => {
     const about = project && { projectId: project.id, title: project.title };
-    router.push(documentPath(await device.create(document, { kind, customerId, ...about })));
+    const id = await device.create(document, { kind, customerId, ...about });
+    const empty = { document: { ...document.initial, id, kind, customerId }, lines: [], company };
+    if (isOffice) await device.create(documentLine, newLine(empty, today));
+    router.push(documentPath(id));
   };
 }
 

@@ -1,0 +1,51 @@
+import type { Entity, Row } from '@trades/kernel';
+import { refusal } from '@trades/sync/protocol';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { describeIssue } from '../../../platform/forms/describe-issue';
+import { useDraft } from '../../../platform/forms/drafts';
+import { texts as formTexts } from '../../../platform/forms/texts';
+import { useExplain, useTexts } from '../../../platform/language';
+import { useDevice } from '../../../platform/session/device-context';
+import { createEdits, type Edit, type Edits } from './edits';
+
+/** Saves what an earlier visit left behind, and on leaving what this one has typed. */
+export function useEdits(documentId: string): Edits {
+  const device = useDevice();
+  const kept = useDraft(`document/${documentId}`);
+  const [edits] = useState(() => createEdits(documentId, device, kept));
+  useEffect(() => {
+    void edits.save();
+    return () => void edits.save();
+  }, [edits]);
+  return edits;
+}
+
+export const useTyped = (edits: Edits): readonly Edit[] => useSyncExternalStore(edits.subscribe, edits.getAll);
+
+/** Says why an edit was not saved. It says nothing if the fault lies with a field that goes together with it. */
+export function useEditError() {
+  const t = useTexts(formTexts);
+  const explain = useExplain();
+  return (entity: Entity, { field, value, failure }: Edit): string | undefined => {
+    if (!failure) return undefined;
+    const checked = entity.fields[field]?.schema.safeParse(value, { error: (issue) => describeIssue(issue, t) });
+    const message = checked?.error?.issues[0]?.message;
+    if (message) return message.startsWith('input.') ? explain({ reason: message, details: {} }) : message;
+    const blamed = refusal.safeParse(failure).data?.details.fields ?? field;
+    return [blamed].flat().includes(field) ? explain(failure) : undefined;
+  };
+}
+
+/** Gives the props that tie a field of the kit to one of a row's. */
+export function useBind<E extends Entity>(entity: E, row: Row<E>, edits: Edits, typed: readonly Edit[] = []) {
+  const errorOf = useEditError();
+  return <Name extends keyof Row<E> & string>(field: Name) => {
+    const edit = typed.find((each) => each.rowId === row.id && each.field === field);
+    return {
+      value: (edit ? edit.value : row[field]) as Row<E>[Name],
+      error: edit && errorOf(entity, edit),
+      onChange: (value: unknown) => edits.set(row.id, field, value),
+      onBlur: () => void edits.save(),
+    };
+  };
+}

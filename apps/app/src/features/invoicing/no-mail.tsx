@@ -1,0 +1,15 @@
+import { Button, Notice } from '@trades/ui';
+import { useTexts } from '../../platform/language';
+import { texts } from './texts';
+
+/** `onLeave` closes the dialog that this stands in. */
+export function NoMail({ onLeave }: { onLeave?(): void }) {
+  const t = useTexts(texts);
+  return (
+    <Notice
+      tone="waiting"
+      text={t('noMail')}
+      action={<Button label={t('setUpMail')} href="/company?tab=mail" onPress={onLeave} />}
+    />
+  );
+}

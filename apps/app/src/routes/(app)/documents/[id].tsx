@@ -1,0 +1,1 @@
+export { DocumentScreen as default } from '../../../features/invoicing/document-screen';
