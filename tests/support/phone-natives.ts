@@ -52,3 +52,5 @@ jest.mock('expo-network', () => {
     },
   };
 });
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

@@ -33,6 +33,9 @@
       #root {
         display: flex;
       }
+      dialog::backdrop {
+        background: none;
+      }
       textarea {
         field-sizing: content;
       }

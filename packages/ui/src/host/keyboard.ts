@@ -3,9 +3,7 @@ import type * as Web from './keyboard.web';
 // Phones move focus by themselves.
 export const SKIPPED_BY_TAB: typeof Web.SKIPPED_BY_TAB = {};
 export const NEVER_FOCUSED: typeof Web.NEVER_FOCUSED = {};
-export const focusInside: typeof Web.focusInside = () => {};
 export const moveFocusByArrows: typeof Web.moveFocusByArrows = () => {};
-export const useFocusReturn: typeof Web.useFocusReturn = () => {};
 export const useFocusKey: typeof Web.useFocusKey = () => {};
 export const asksForNewTab: typeof Web.asksForNewTab = () => false;
 export const keepInView: typeof Web.keepInView = () => {};

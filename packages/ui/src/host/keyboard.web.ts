@@ -1,17 +1,11 @@
-import { type KeyboardEvent as KeyEvent, type RefObject, useEffect, useState } from 'react';
+import { type KeyboardEvent as KeyEvent, type RefObject, useEffect } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 const ARROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
 
 export const SKIPPED_BY_TAB: object = { tabIndex: -1 };
-/** A focus trap would still land on a `tabIndex` of -1. */
+/** A dialog would still give its first focus to a `tabIndex` of -1. */
 export const NEVER_FOCUSED: object = { tabIndex: null };
-
-export function focusInside(panel: unknown, preferTextBox: boolean): void {
-  if (!(panel instanceof HTMLElement) || panel.contains(document.activeElement)) return;
-  const textBox = preferTextBox ? panel.querySelector<HTMLElement>('input, textarea, [role=combobox]') : null;
-  (textBox ?? panel.querySelector<HTMLElement>('[tabindex="0"]'))?.focus({ preventScroll: true });
-}
 
 /** The `onKeyDown` of a menu, a row of tabs or a group of radios. */
 export function moveFocusByArrows(event: KeyEvent<HTMLElement>): void {
@@ -24,23 +18,12 @@ export function moveFocusByArrows(event: KeyEvent<HTMLElement>): void {
   if (next?.role !== 'menuitem') next?.click();
 }
 
-export function useFocusReturn(): void {
-  // Read while rendering, because a child with `autoFocus` has taken the focus before any effect runs.
-  const [opener] = useState(() => document.activeElement);
-  useEffect(
-    () => () => {
-      if (opener instanceof HTMLElement) opener.focus();
-    },
-    [opener],
-  );
-}
-
 /** Pressing `key` outside a text box or a dialog focuses the target. */
 export function useFocusKey(key: string, target: RefObject<{ focus(): void } | null>): void {
   useEffect(() => {
     function focus(event: KeyboardEvent) {
       if (event.key !== key || event.ctrlKey || event.metaKey) return;
-      if (event.target instanceof Element && event.target.closest('input, textarea, [aria-modal]')) return;
+      if (event.target instanceof Element && event.target.closest('input, textarea, dialog')) return;
       event.preventDefault();
       target.current?.focus();
     }

@@ -4,6 +4,7 @@ import 'react-native';
 declare module 'react-native' {
   interface ViewProps {
     href?: string;
+    dataSet?: Record<string, unknown>;
     onKeyDown?(event: React.KeyboardEvent<HTMLElement>): void;
     'aria-activedescendant'?: string;
     'aria-controls'?: string;

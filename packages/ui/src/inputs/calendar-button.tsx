@@ -1,10 +1,12 @@
-import { useRef, useState } from 'react';
+import { lazy, Suspense, useRef, useState } from 'react';
 import { ScrollView, type View } from 'react-native';
 import { Button } from '../actions/button';
 import { useHost } from '../host/host';
 import { Popover } from '../overlays/popover';
 import { space } from '../theme/tokens';
-import { Calendar } from './calendar';
+
+// The picker brings lodash and forty languages, which the first screen should not wait for.
+const Calendar = lazy(async () => ({ default: (await import('./calendar')).Calendar }));
 
 interface CalendarButtonProps {
   title: string;
@@ -36,7 +38,9 @@ export function CalendarButton({ title, value, onPick }: CalendarButtonProps) {
       {open && (
         <Popover title={title} anchor={anchor} width={space(70)} onClose={() => setOpen(false)}>
           <ScrollView>
-            <Calendar value={value} onPick={pick} />
+            <Suspense>
+              <Calendar value={value} onPick={pick} />
+            </Suspense>
           </ScrollView>
         </Popover>
       )}

@@ -55,6 +55,8 @@ export function TextField(props: TextFieldProps) {
           )}
           <TextInput
             ref={input}
+            // For a dialog, which can give the focus only once it is open.
+            dataSet={{ autofocus: native.autoFocus || undefined }}
             readOnly={disabled}
             secureTextEntry={password && !revealed}
             placeholderTextColor={color.secondary}

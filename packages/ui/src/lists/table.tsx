@@ -36,7 +36,6 @@ export function Table<Row extends { id: string }>(props: TableProps<Row>) {
   const line = [styles.line, !useScroller() && styles.edgeToEdge];
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [cursorId, setCursorId] = useState<string>();
-  const wantsFocus = useRef(false);
 
   const rows = useMemo(
     () => sortRows(props.rows, props.columns, sort, language),
@@ -45,6 +44,8 @@ export function Table<Row extends { id: string }>(props: TableProps<Row>) {
   const columns = props.columns.filter(({ hideBelow = 0 }) => width >= hideBelow);
   const hasTotals = columns.some(({ total }) => total !== undefined);
   const cursor = rows.findIndex(({ id }) => id === (cursorId ?? currentId));
+  // Opening a row can draw the table anew, and the keys should go on from that row.
+  const wantsFocus = useRef(cursor >= 0);
   const selected = new Set(selection?.ids);
   const selectedCount = rows.filter(({ id }) => selected.has(id)).length;
 

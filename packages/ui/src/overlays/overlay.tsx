@@ -1,9 +1,8 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import {
   Animated,
   Easing,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   Pressable,
   type StyleProp,
@@ -15,10 +14,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../actions/button';
 import { Text } from '../content/text';
 import { useHost } from '../host/host';
-import { focusInside, NEVER_FOCUSED, useFocusReturn } from '../host/keyboard';
+import { NEVER_FOCUSED } from '../host/keyboard';
 import { ScrollerContext } from '../page/scroller';
 import { makeStyles, useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
+import { Layer } from './layer';
 import { OverlayToast } from './toast';
 
 const RISE = { toValue: 0, duration: 180, easing: Easing.out(Easing.cubic), useNativeDriver: Platform.OS !== 'web' };
@@ -33,30 +33,19 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** iOS shows a second modal only if it is rendered inside the first, so overlays nest rather than share a root. */
 export function Overlay({ title, onClose, officeStyle, bare, children }: OverlayProps) {
   const styles = useStyles();
   const { isOffice } = useTheme();
   const { word } = useHost();
   const insets = useSafeAreaInsets();
-  const panel = useRef<View>(null);
   const [translateY] = useState(() => new Animated.Value(space(12)));
   const framed = !(bare && isOffice);
   const sheet = { marginTop: insets.top + space(6), paddingBottom: insets.bottom, transform: [{ translateY }] };
 
-  useFocusReturn();
   useEffect(() => Animated.timing(translateY, RISE).start(), [translateY]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-      onShow={() => focusInside(panel.current, isOffice)}
-    >
+    <Layer title={title} onClose={onClose}>
       <Pressable
         aria-hidden
         onPress={onClose}
@@ -64,11 +53,7 @@ export function Overlay({ title, onClose, officeStyle, bare, children }: Overlay
         {...NEVER_FOCUSED}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-        <Animated.View
-          ref={panel}
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, isOffice ? officeStyle : sheet]}
-        >
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, isOffice ? officeStyle : sheet]}>
           {framed && (
             <View style={styles.head}>
               <Text variant={isOffice ? 'title' : 'heading'} aria-level={2} numberOfLines={3} style={styles.title}>
@@ -81,7 +66,7 @@ export function Overlay({ title, onClose, officeStyle, bare, children }: Overlay
         </Animated.View>
       </KeyboardAvoidingView>
       {framed && <OverlayToast />}
-    </Modal>
+    </Layer>
   );
 }
 
