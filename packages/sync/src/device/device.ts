@@ -39,6 +39,10 @@ export interface DeviceState extends Pick<Progress, 'download' | 'syncedAt'> {
 
 type Intent<Each = Operation> = Each extends unknown ? Omit<Each, 'id' | 'at'> : never;
 
+function toIntent<Input extends z.ZodType<Changes>>({ name, input }: Command<Input>, given: z.input<Input>): Intent {
+  return { kind: 'command', name, input: parseOrRefuse(input, given) };
+}
+
 export type Device = Awaited<ReturnType<typeof openDevice>>;
 
 /**
@@ -60,8 +64,12 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
     for (const listener of listeners) listener();
   }
 
-  const plan = (intent: Intent) =>
-    planEnqueue(model, store, state.actor, { ...intent, id: newId(), at: now() }, replica.lastPosition + 1);
+  function planAll(intents: Intent[]) {
+    const operations = intents.map((intent) => ({ ...intent, id: newId(), at: now() }));
+    return planEnqueue(model, store, state.actor, operations, replica.lastPosition + 1);
+  }
+
+  const plan = (intent: Intent) => planAll([intent]);
 
   const rejected = (id: string) => replica.items.find((item) => item.id === id && item.state === 'rejected');
 
@@ -101,8 +109,12 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
 
     delete: (entity: Entity, rowId: string) => replica.step(() => plan({ kind: 'delete', entity: entity.name, rowId })),
 
-    run: <Input extends z.ZodType<Changes>>({ name, input }: Command<Input>, given: z.input<Input>) =>
-      replica.step(() => plan({ kind: 'command', name, input: parseOrRefuse(input, given) })),
+    run: <Input extends z.ZodType<Changes>>(command: Command<Input>, given: z.input<Input>) =>
+      replica.step(() => plan(toIntent(command, given))),
+
+    /** Stores one operation for each input, all of them or none. The server still judges each by itself. */
+    runAll: <Input extends z.ZodType<Changes>>(command: Command<Input>, inputs: readonly z.input<Input>[]) =>
+      replica.step(() => planAll(inputs.map((given) => toIntent(command, given)))),
 
     /** Forgets a rejected operation. A waiting one cannot be taken back, since the server may have it. */
     discard: (id: string) => replica.step(() => ({ droppedIds: rejected(id) ? [id] : [] })),

@@ -7,35 +7,46 @@ import { type RowSource, Workspace } from '../workspace';
 import { shadowId } from './rebase';
 import type { Step } from './replica';
 import type { DeviceStore, StoredRow } from './store';
-import { outbox } from './tables';
+import { type OutboxItem, outbox } from './tables';
 
-function localRows(store: DeviceStore): RowSource {
+function localRows(store: DeviceStore, operations: Operation[]): RowSource {
+  // The rows that commands name are read together when the first is needed, rather than with a query each.
+  const named = operations.flatMap((each) =>
+    each.kind === 'command' && typeof each.input.id === 'string' ? each.input.id : [],
+  );
+  const widened = (ids: string[]) => (ids.some((id) => named.includes(id)) ? [...ids, ...named] : ids);
   const live = (rows: StoredRow[]) => rows.map((row) => ({ row, deleted: false }));
   return {
-    byIds: (entity, ids) => store.select(entity, { where: { id: { in: ids } } }).then(live),
+    byIds: (entity, ids) => store.select(entity, { where: { id: { in: widened(ids) } } }).then(live),
     where: (entity, where) => store.select(entity, { where }).then(live),
   };
 }
 
-/** Runs an operation on the device's rows, and plans the step that stores it together with its effects. */
+/** Runs operations in turn on the device's rows, and plans the step that stores them together with their effects. */
 export async function planEnqueue(
   model: Model,
   store: DeviceStore,
   actor: Actor,
-  operation: Operation,
-  position: number,
+  operations: Operation[],
+  firstPosition: number,
 ) {
-  const tx = new Workspace(model, localRows(store));
-  const context = { tx, actor, at: operation.at };
-  if (operation.kind === 'command') {
-    const command = commandNamed(model, operation.name);
-    await command.checkOnDevice?.(context, parseOrRefuse(command.input, operation.input));
+  const tx = new Workspace(model, localRows(store, operations));
+  const items: OutboxItem[] = [];
+  for (const operation of operations) {
+    const context = { tx, actor, at: operation.at };
+    const earlierEffects = tx.effects.length;
+    if (operation.kind === 'command') {
+      const command = commandNamed(model, operation.name);
+      await command.checkOnDevice?.(context, parseOrRefuse(command.input, operation.input));
+    }
+    await applyOperation(model, context, operation);
+    const effects = tx.effects.slice(earlierEffects).map(({ before: _before, ...effect }) => effect);
+    const position = firstPosition + items.length;
+    items.push({ ...outbox.initial, id: operation.id, position, state: 'waiting', operation, effects });
   }
-  await applyOperation(model, context, operation);
 
-  const effects = tx.effects.map(({ before: _before, ...effect }) => effect);
   return {
-    items: [{ ...outbox.initial, id: operation.id, position, state: 'waiting', operation, effects }],
+    items,
     shadows: tx.effects.map((effect) => ({
       id: shadowId(effect),
       entity: effect.entity,
