@@ -22,6 +22,11 @@ export function checkUnbilled(entry: TimeEntry): void {
   if (entry.billedOnLineId !== null) refuse('time.alreadyBilled');
 }
 
+export const awaitsDecision = ({ status }: TimeEntry): boolean => status === 'submitted';
+
+export const canReopen = ({ status, billedOnLineId }: TimeEntry): boolean =>
+  (status === 'approved' || status === 'rejected') && billedOnLineId === null;
+
 export const approveTime = command({
   name: 'time.approve',
   roles: ['admin'],

@@ -6,9 +6,10 @@ import { Stack, Status, Text } from '@trades/ui';
 import { useRows } from '../../platform/database/hooks';
 import { useFormat, useTexts } from '../../platform/language';
 import { useActor, useCompany } from '../../platform/session/device-context';
+import { useToday } from '../../platform/session/use-today';
 import { Elapsed } from './elapsed';
 import { texts } from './texts';
-import { useNow, useToday } from './use-now';
+import { useNow } from './use-now';
 
 export function RunningFace({ entry }: { entry: TimeEntry }) {
   const t = useTexts(texts);

@@ -5,7 +5,7 @@ import { timeEntry } from '@trades/domain/time/time-entry';
 import { useRow, useRows } from '../../platform/database/hooks';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useActor } from '../../platform/session/device-context';
-import { useToday } from './use-now';
+import { useToday } from '../../platform/session/use-today';
 
 const NONE = 'none';
 

@@ -1,6 +1,5 @@
-import { dateIn } from '@trades/domain/calendar/zone';
 import { useSyncExternalStore } from 'react';
-import { useCompany, useDevice } from '../../platform/session/device-context';
+import { useDevice } from '../../platform/session/device-context';
 
 const TICK_MS = 1000;
 
@@ -13,9 +12,4 @@ function everyTick(listener: () => void) {
 export function useNow<Value extends string | number | boolean>(derive: (now: string) => Value): Value {
   const { now } = useDevice();
   return useSyncExternalStore(everyTick, () => derive(now()));
-}
-
-export function useToday(): string {
-  const { timeZone } = useCompany();
-  return useNow((now) => dateIn(now, timeZone));
 }

@@ -5,8 +5,8 @@ import { Button, Inline, Stack, Text, useTheme } from '@trades/ui';
 import { useFormat, useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useCompany } from '../../platform/session/device-context';
+import { useToday } from '../../platform/session/use-today';
 import { texts } from './texts';
-import { useToday } from './use-now';
 import { joined } from './words';
 
 const calendarDate = field.date().schema;
