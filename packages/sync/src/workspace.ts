@@ -28,11 +28,18 @@ export interface Effect {
 export class Workspace implements Transaction {
   readonly effects: Effect[] = [];
   private readonly tables = new Map<Entity, Map<string, Slot | undefined>>();
+  private readonly searches = new Set<string>();
+  private expectedIds: string[] = [];
 
   constructor(
     private readonly model: Model,
     private readonly source: RowSource,
   ) {}
+
+  /** Names ids that may be asked for, of whichever entity. Asking for one then reads them all. */
+  expect(ids: string[]): void {
+    this.expectedIds = ids;
+  }
 
   /** Reads many rows at once, so that finding them later costs no query. */
   async preload(entity: Entity, ids: string[]): Promise<void> {
@@ -44,8 +51,9 @@ export class Workspace implements Transaction {
   }
 
   async slot(entity: Entity, id: string): Promise<Slot | undefined> {
-    await this.preload(entity, [id]);
-    return this.table(entity).get(id);
+    const table = this.table(entity);
+    if (!table.has(id)) await this.preload(entity, this.expectedIds.includes(id) ? this.expectedIds : [id]);
+    return table.get(id);
   }
 
   async find<E extends Entity>(entity: E, id: string): Promise<Row<E> | undefined> {
@@ -58,7 +66,9 @@ export class Workspace implements Transaction {
   }
 
   async list<E extends Entity>(entity: E, where: Changes<E>): Promise<Row<E>[]> {
-    this.remember(entity, await this.source.where(entity, where));
+    const search = JSON.stringify([entity.name, where]);
+    if (!this.searches.has(search)) this.remember(entity, await this.source.where(entity, where));
+    this.searches.add(search);
     const wanted = Object.entries(where);
     const rows: Row[] = [];
     for (const slot of this.table(entity).values()) {

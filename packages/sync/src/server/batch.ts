@@ -1,4 +1,4 @@
-import { type Model, type Refusal, refuse } from '@trades/kernel';
+import { field, type Model, type Refusal, refuse } from '@trades/kernel';
 import { applyOperation } from '../apply';
 import { commandNamed, entityNamed } from '../lookup';
 import { type Operation, operation as operationSchema, type PushRequest } from '../protocol';
@@ -14,6 +14,8 @@ export interface Rules {
   onRejected?: RejectionListener;
 }
 
+const ROW_ID = field.id().schema;
+
 export type Sent = PushRequest['operations'][number];
 
 export interface Push {
@@ -27,11 +29,7 @@ export async function applyBatch(rules: Rules, commit: OpenCommit, push: Push, b
   const { model } = rules;
   const { reach, perform } = await performer(model, commit, push);
   const operations = new Map(batch.map((sent) => [sent, operationSchema.safeParse(sent).data]));
-  const edits = [...operations.values()].filter((each) => each !== undefined && each.kind !== 'command');
-  for (const entity of model.entities) {
-    const ids = edits.flatMap((edit) => (edit.entity === entity.name ? [edit.rowId] : []));
-    await commit.tx.preload(entity, ids);
-  }
+  commit.tx.expect([...operations.values()].flatMap((operation) => (operation && subjectOf(operation)) ?? []));
 
   return onceEach(commit, push.caller, batch, async (sent) => {
     const operation = operations.get(sent) ?? refuse('sync.unknownOperation');
@@ -92,6 +90,10 @@ async function performer(model: Model, commit: OpenCommit, { caller, request, re
   }
   return { reach, perform };
 }
+
+/** A command's `id`, by convention, names the row that it is about. */
+const subjectOf = (operation: Operation): string | undefined =>
+  operation.kind === 'command' ? ROW_ID.safeParse(operation.input.id).data : operation.rowId;
 
 function isEvidence(model: Model, operation: Operation): boolean {
   if (operation.kind === 'command') return commandNamed(model, operation.name).evidence === true;
