@@ -3,6 +3,7 @@ import {
   PROTOCOL_VERSION,
   PUSH_OPERATIONS_MAX,
   type PullRequest,
+  type PullResponse,
   type PushRequest,
   pullResponse,
   pushResponse,
@@ -11,7 +12,7 @@ import {
 } from '../protocol';
 import type { Replica } from './replica';
 import type { DeviceStore } from './store';
-import { type OutboxItem, outbox } from './tables';
+import { type OutboxItem, outbox, type Progress } from './tables';
 
 const JOURNAL_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -66,7 +67,7 @@ export class Exchange {
     for (;;) {
       const unpushed = await this.pushAll();
       // A server that cannot take one operation yet may still have news.
-      const outcome = unpushed && unpushed !== 'trouble' ? unpushed : await this.pullPage();
+      const outcome = unpushed && unpushed !== 'trouble' ? unpushed : await this.pullPages();
       if (outcome === 'historyLost') await this.replayJournal();
       else if (outcome === 'complete') return unpushed ? 'trouble' : 'online';
       else if (outcome !== 'more') return outcome === 'tooLarge' ? 'trouble' : outcome;
@@ -82,7 +83,7 @@ export class Exchange {
   private async pushAll(): Promise<Failure | undefined> {
     let sizeMax = PUSH_OPERATIONS_MAX;
     for (;;) {
-      const pending = this.replica.items.filter(({ state }) => state !== 'rejected');
+      const pending = this.pending();
       const [first] = pending;
       if (!first) return undefined;
       const batch = pending.filter(({ state }) => state === first.state).slice(0, sizeMax);
@@ -120,16 +121,31 @@ export class Exchange {
   /** Only the first item is counted: the others are waiting for it. */
   private countAttempt(): Promise<void> {
     return this.replica.step(() => {
-      const first = this.replica.items.find(({ state }) => state !== 'rejected');
+      const [first] = this.pending();
       return { items: first ? [{ ...first, attempts: first.attempts + 1 }] : [] };
     });
   }
 
-  private async pullPage(): Promise<Failure | 'more' | 'complete'> {
-    const { cursor: since, download: before, syncedAt: syncedBefore } = this.replica.progress;
-    const page = await ask(this.transport.pull({ ...this.common(), ...(since && { since }) }), pullResponse);
-    if (typeof page === 'string') return page;
+  /** Fetches each page while the one before is stored. It stops early, with `more`, for work that waits to be pushed. */
+  private async pullPages(): Promise<Failure | 'more' | 'complete'> {
+    let coming = this.pageAfter(this.replica.progress);
+    for (;;) {
+      const page = await coming;
+      if (typeof page === 'string') return page;
+      // A page that was read before a push must not be stored after it, over that push's newer rows.
+      const readsOn = page.more && this.pending().length === 0;
+      if (readsOn) coming = this.pageAfter(page);
+      await this.storePage(page);
+      if (!readsOn) return page.more ? 'more' : 'complete';
+    }
+  }
 
+  private pageAfter({ cursor: since, head }: Pick<Progress, 'cursor' | 'head'>) {
+    return ask(this.transport.pull({ ...this.common(head), ...(since && { since }) }), pullResponse);
+  }
+
+  private async storePage(page: PullResponse): Promise<void> {
+    const { download: before, syncedAt: syncedBefore } = this.replica.progress;
     const { cursor, head, role, more, restart } = page;
     const soFar = restart ? { ...restart, done: 0 } : before;
     const count = page.tables.reduce((sum, { rows, removed }) => sum + rows.length + removed.length, 0);
@@ -137,7 +153,6 @@ export class Exchange {
     const unfinished = restart ? null : syncedBefore;
     const progress = { cursor, head, role, download, syncedAt: more ? unfinished : this.now() };
     await this.replica.step(() => ({ news: page, progress }));
-    return more ? 'more' : 'complete';
   }
 
   /** The server was restored from a backup: hand in recent work again, under the same ids, then pull in full. */
@@ -151,8 +166,11 @@ export class Exchange {
     });
   }
 
-  private common() {
-    const { head } = this.replica.progress;
+  private pending(): OutboxItem[] {
+    return this.replica.items.filter(({ state }) => state !== 'rejected');
+  }
+
+  private common(head = this.replica.progress.head) {
     return { protocol: PROTOCOL_VERSION, ...(head && { head }) };
   }
 }

@@ -23,15 +23,19 @@ export function createPull(model: Model, database: Database, pageRowsMax = PAGE_
       if (!caller.active) refuse('account.deactivated');
       await checkDevice(db, caller.companyId, request);
       const { seq, head } = await currentHead(db, caller.companyId);
+      const { role } = caller;
+      const cursor = cursors.write(role, endOfCommit(seq));
+      const noNews: PullResponse = { head, cursor, more: false, role, revoked: [], tables: [] };
+      if (request.since === cursor) return noNews;
+
       const sources = sourcesFor(model, caller);
-      const since = cursors.read(caller.role, request.since);
+      const since = cursors.read(role, request.since);
       const start = since ?? endOfCommit(0);
       const page = await outlinePage(db, sources, start, pageRowsMax);
       const more = page.count === pageRowsMax;
       const end = more ? page.last : endOfCommit(seq);
 
-      const { role } = caller;
-      const response: PullResponse = { head, cursor: cursors.write(role, end), more, role, revoked: [], tables: [] };
+      const response: PullResponse = { ...noNews, cursor: cursors.write(role, end), more };
       if (!since) response.restart = { total: more ? await countRows(db, sources) : page.count };
       for (const [index, { entity, rows }] of sources.entries()) {
         if (!page.sources?.includes(index)) continue;

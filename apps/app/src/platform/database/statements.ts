@@ -6,6 +6,9 @@ import type { Statement } from './driver';
 
 const COMPARISONS = { in: Q.oneOf, not: Q.notEq, gte: Q.gte, gt: Q.gt, lte: Q.lte, lt: Q.lt };
 
+// `jsonb` parses each row once. Without the offset, SQLite would flatten the query and parse it for each column.
+const PARSED_ROWS = '(select jsonb(value) as value from json_each(?) limit -1 offset 0)';
+
 export function toClauses({ where = {}, orderBy = {}, limit }: Query): Q.Clause[] {
   const conditions = Object.entries(where).flatMap(([key, condition]) => {
     if (condition === undefined) return [];
@@ -34,7 +37,7 @@ export function toStatement(change: StoreChange): Statement | undefined {
   const names = [...given, ...absent].map(({ name }) => `"${name}"`);
   const values = [...given.map(({ key }) => `value ->> ${change.fields.indexOf(key)}`), ...absent.map(() => '?')];
   return [
-    `insert or replace into ${table} (${names}) select ${values} from json_each(?)`,
+    `insert or replace into ${table} (${names}) select ${values} from ${PARSED_ROWS}`,
     [...absent.map(({ initial }) => initial), JSON.stringify(change.rows)],
   ];
 }

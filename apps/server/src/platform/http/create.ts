@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
@@ -18,6 +19,9 @@ const BODY_BYTES_MAX = 256 * 1024;
 const SOCKET_MESSAGE_BYTES_MAX = 2048;
 const REQUESTS_PER_MINUTE_MAX = 12_000;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
+// The default, 4, takes over twice as long on a page of rows, to make it 2% smaller.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } };
 
 const SECURITY_HEADERS = {
   contentSecurityPolicy: {
@@ -59,7 +63,7 @@ export async function createHttp({ settings, log, db }: Services, authenticate: 
 
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(cookie);
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false, brotliOptions: BROTLI });
   await app.register(websocket, {
     options: { maxPayload: SOCKET_MESSAGE_BYTES_MAX },
     // A client's bad frame is no fault of the server's, and must not fill its log.
