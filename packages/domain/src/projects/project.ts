@@ -35,3 +35,11 @@ export type Project = Row<typeof project>;
 
 export const usesVobRule = ({ vobRule }: Project, { country }: { country: string }): boolean =>
   vobRule ?? measuresByVob(country);
+
+export const OPEN_STATUSES: Project['status'][] = ['planned', 'active'];
+
+const RANKS = { active: 0, planned: 1, done: 2, archived: 3 };
+
+/** Those under way first, and within each status the newest. */
+export const byRelevance = (projects: readonly Project[]): Project[] =>
+  [...projects].sort((a, b) => RANKS[a.status] - RANKS[b.status] || (a.id < b.id ? 1 : -1));

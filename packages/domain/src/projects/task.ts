@@ -23,3 +23,12 @@ export const task = entity('tasks', {
 });
 
 export type Task = Row<typeof task>;
+
+export const isOverdue = ({ done, dueDate }: Task, today: string): boolean =>
+  !done && dueDate !== null && dueDate < today;
+
+const urgencyOf = ({ dueDate, id }: Task) => `${dueDate ?? 'never'} ${id}`;
+
+/** The earliest due date first, and otherwise as they were added. */
+export const byUrgency = (tasks: readonly Task[]): Task[] =>
+  [...tasks].sort((a, b) => (urgencyOf(a) < urgencyOf(b) ? -1 : 1));
