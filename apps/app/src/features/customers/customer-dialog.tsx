@@ -2,12 +2,14 @@ import { CUSTOMER_KINDS, type Customer, customer } from '@trades/domain/customer
 import { countryOptions } from '@trades/domain/locale/country-name';
 import { Columns, Section } from '@trades/ui';
 import { useMemo } from 'react';
+import type * as z from 'zod';
 import { type Fix, FormChips, FormDialog, FormInteger, FormSelect, FormText, useForm } from '../../platform/forms';
 import { LANGUAGE_OPTIONS, useLanguage, useTexts } from '../../platform/language';
 import { useCompany, useDevice } from '../../platform/session/device-context';
 import { texts } from './texts';
 
 const schema = customer.schema.omit({ id: true, number: true, archived: true });
+const BUSINESS_FIELDS = ['contactName', 'vatId', 'buyerReference'] as const;
 
 interface CustomerDialogProps {
   /** The customer to edit. Without one, a new one is made. */
@@ -15,7 +17,7 @@ interface CustomerDialogProps {
   /** What a new customer's name starts as, such as the text that a picker was searched for. */
   name?: string;
   fix?: Fix;
-  onSaved?(id: string): void;
+  onSaved?(id: string, values: z.output<typeof schema>): void;
   onClose(): void;
 }
 
@@ -34,11 +36,12 @@ export function CustomerDialog({ customer: stored, name = '', fix, onSaved, onCl
       if (stored) await device.patch(customer, stored.id, changed);
       const id = stored?.id ?? (await device.create(customer, values));
       onClose();
-      onSaved?.(id);
+      onSaved?.(id, values);
     },
   });
-  // What was typed stays in sight, since it would still be printed.
-  const showsBusiness = form.watch('kind') !== 'consumer' || stored?.vatId || stored?.buyerReference;
+  // What such a field holds stays in sight for a private customer too, since it would still be printed.
+  const showsBusiness =
+    form.watch('kind') !== 'consumer' || BUSINESS_FIELDS.some((field) => stored?.[field] || form.watch(field));
 
   return (
     <FormDialog form={form} title={t(stored ? 'edit' : 'new')} wide onClose={onClose}>
@@ -60,7 +63,7 @@ export function CustomerDialog({ customer: stored, name = '', fix, onSaved, onCl
       </Columns>
       <Columns>
         <FormSelect form={form} name="country" label={t('country')} options={countries} />
-        <FormText form={form} name="contactName" label={t('contactName')} autoCapitalize="words" />
+        {showsBusiness && <FormText form={form} name="contactName" label={t('contactName')} autoCapitalize="words" />}
       </Columns>
       <Columns>
         <FormText form={form} name="email" label={t('email')} inputMode="email" optional />
@@ -68,12 +71,12 @@ export function CustomerDialog({ customer: stored, name = '', fix, onSaved, onCl
       </Columns>
       <FormText form={form} name="notes" label={t('notes')} hint={t('notesHint')} multiline />
       <Section title={t('billing')}>
-        {showsBusiness ? (
+        {showsBusiness && (
           <Columns>
             <FormText form={form} name="vatId" label={t('vatId')} autoCapitalize="characters" optional />
             <FormText form={form} name="buyerReference" label={t('buyerReference')} hint={t('buyerReferenceHint')} />
           </Columns>
-        ) : null}
+        )}
         <Columns>
           <FormChips
             form={form}

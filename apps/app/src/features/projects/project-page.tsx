@@ -1,0 +1,58 @@
+import { customer } from '@trades/domain/customers/customer';
+import { project } from '@trades/domain/projects/project';
+import { isAdmin } from '@trades/kernel';
+import { Screen, Stack, Tabs } from '@trades/ui';
+import { useRow } from '../../platform/database/hooks';
+import { useTexts } from '../../platform/language';
+import { useUrlState } from '../../platform/navigation/url-state';
+import { useActor } from '../../platform/session/device-context';
+import { DocumentList } from '../invoicing/list/document-list';
+import { ProjectCrew } from '../planning/project-crew';
+import { MissingRecordScreen } from '../shell/dead-ends';
+import { ClockButton } from '../time/clock-button';
+import { ProjectHours } from '../time/project-hours';
+import { ProjectActions } from './project-actions';
+import { ProjectSummary } from './project-summary';
+import { ProjectTasks } from './tasks/project-tasks';
+import { texts } from './texts';
+
+const CREW_TABS = [
+  { name: 'tasks', Panel: ProjectTasks },
+  { name: 'crew', Panel: ProjectCrew },
+  { name: 'hours', Panel: ProjectHours },
+] as const;
+const OFFICE_TABS = [...CREW_TABS, { name: 'documents', Panel: DocumentList }] as const;
+
+export function ProjectPage({ id, listHref }: { id: string; listHref: string }) {
+  const t = useTexts(texts);
+  const forOffice = isAdmin(useActor());
+  const row = useRow(project, id);
+  const client = useRow(customer, row?.customerId);
+  const [tabName, setTabName] = useUrlState('tab', CREW_TABS[0].name as string);
+  if (row === undefined) return null;
+  if (!row) return <MissingRecordScreen kind={t('project')} title={t('missing')} text={t('missingText')} back={listHref} />;
+
+  const tabs = forOffice ? OFFICE_TABS : CREW_TABS;
+  const shown = tabs.find(({ name }) => name === tabName) ?? tabs[0];
+  return (
+    <Screen
+      title={row.title}
+      back={listHref}
+      actions={forOffice && <ProjectActions row={row} listHref={listHref} />}
+      mainAction={row.status !== 'archived' && <ClockButton projectId={id} />}
+    >
+      <ProjectSummary row={row} customer={client} />
+      <Stack gap={5}>
+        <Tabs
+          label={t('project')}
+          tabs={tabs.map(({ name }) => ({ value: name, label: t(`tab.${name}`) }))}
+          value={shown.name}
+          onChange={setTabName}
+        />
+        <Stack role="tabpanel" aria-label={t(`tab.${shown.name}`)} gap={8}>
+          <shown.Panel projectId={id} />
+        </Stack>
+      </Stack>
+    </Screen>
+  );
+}
