@@ -48,7 +48,11 @@ function FoundCustomer({ row, listHref }: { row: Customer; listHref: string }) {
       {!archived && (
         <Menu
           items={[
-            { label: t('archive'), icon: 'archive', onPress: () => act(archive, { done: t('wasArchived'), undo: restore }) },
+            {
+              label: t('archive'),
+              icon: 'archive',
+              onPress: () => act(archive, { done: t('wasArchived'), undo: restore }),
+            },
             { label: t('delete'), icon: 'delete', danger: true, onPress: deletion.start },
           ]}
         />

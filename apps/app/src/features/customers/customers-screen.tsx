@@ -1,6 +1,19 @@
 import { addressLine } from '@trades/domain/customers/address';
 import type { Customer } from '@trades/domain/customers/customer';
-import { Button, Chips, type Column, EmptyState, List, ListRow, Screen, SearchField, Split, search, Table, useTheme } from '@trades/ui';
+import {
+  Button,
+  Chips,
+  type Column,
+  EmptyState,
+  List,
+  ListRow,
+  Screen,
+  SearchField,
+  Split,
+  search,
+  Table,
+  useTheme,
+} from '@trades/ui';
 import { useMemo, useState } from 'react';
 import { useTexts } from '../../platform/language';
 import { clearUrlState, useListRoute, useUrlState } from '../../platform/navigation/url-state';

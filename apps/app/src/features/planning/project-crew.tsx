@@ -57,7 +57,9 @@ export function ProjectCrew({ projectId }: { projectId: string }) {
           <SomeRows rows={earlier}>{renderRow}</SomeRows>
         </Section>
       )}
-      {open && <StintDialog projectId={projectId} planned={planned} stint={open.stint} onClose={() => setOpen(undefined)} />}
+      {open && (
+        <StintDialog projectId={projectId} planned={planned} stint={open.stint} onClose={() => setOpen(undefined)} />
+      )}
     </>
   );
 }

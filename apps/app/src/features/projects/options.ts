@@ -7,7 +7,12 @@ import { useRows } from '../../platform/database/hooks';
 export function useProjectOptions(): Option<string>[] {
   const projects = useRows(project, { where: { status: { not: 'archived' } } });
   return useMemo(
-    () => byRelevance(projects ?? []).map(({ id, title, siteAddress }) => ({ value: id, label: title, detail: siteAddress })),
+    () =>
+      byRelevance(projects ?? []).map(({ id, title, siteAddress }) => ({
+        value: id,
+        label: title,
+        detail: siteAddress,
+      })),
     [projects],
   );
 }

@@ -30,7 +30,8 @@ export function ProjectPage({ id, listHref }: { id: string; listHref: string }) 
   const client = useRow(customer, row?.customerId);
   const [tabName, setTabName] = useUrlState('tab', CREW_TABS[0].name as string);
   if (row === undefined) return null;
-  if (!row) return <MissingRecordScreen kind={t('project')} title={t('missing')} text={t('missingText')} back={listHref} />;
+  if (!row)
+    return <MissingRecordScreen kind={t('project')} title={t('missing')} text={t('missingText')} back={listHref} />;
 
   const tabs = forOffice ? OFFICE_TABS : CREW_TABS;
   const shown = tabs.find(({ name }) => name === tabName) ?? tabs[0];

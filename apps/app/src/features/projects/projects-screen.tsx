@@ -1,7 +1,21 @@
 import { customer } from '@trades/domain/customers/customer';
 import { byRelevance, OPEN_STATUSES, PROJECT_STATUSES, type Project, project } from '@trades/domain/projects/project';
 import { isAdmin } from '@trades/kernel';
-import { Button, Chips, type Column, Columns, EmptyState, List, Screen, SearchField, Select, Split, search, Table, useTheme } from '@trades/ui';
+import {
+  Button,
+  Chips,
+  type Column,
+  Columns,
+  EmptyState,
+  List,
+  Screen,
+  SearchField,
+  Select,
+  Split,
+  search,
+  Table,
+  useTheme,
+} from '@trades/ui';
 import { useMemo, useState } from 'react';
 import { useCount, useRows } from '../../platform/database/hooks';
 import { useFormat, useTexts } from '../../platform/language';
@@ -86,7 +100,11 @@ function ProjectList({ currentId, onOpen }: { currentId?: string; onOpen(id: str
           empty={empty}
         />
       ) : (
-        <List rows={rows ?? []} empty={empty} renderRow={(row) => <ProjectRow row={row} subtitle={row.customerName} />} />
+        <List
+          rows={rows ?? []}
+          empty={empty}
+          renderRow={(row) => <ProjectRow row={row} subtitle={row.customerName} />}
+        />
       )}
       {adding && <ProjectDialog onSaved={onOpen} onClose={() => setAdding(false)} />}
     </Screen>
@@ -120,7 +138,12 @@ function useColumns() {
       ...look,
     });
     const date = (key: 'startDate' | 'endDate') =>
-      column(key, t(key), { width: 112, hideBelow: 900, numeric: true, cell: (row) => row[key] && format.date(row[key]) });
+      column(key, t(key), {
+        width: 112,
+        hideBelow: 900,
+        numeric: true,
+        cell: (row) => row[key] && format.date(row[key]),
+      });
     return [
       column('title', t('project'), { cell: ({ id, title }) => <WithUnsentMark rowId={id} text={title} /> }),
       column('customerName', t('customer'), { hideBelow: 560 }),

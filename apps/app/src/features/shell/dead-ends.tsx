@@ -1,5 +1,6 @@
 import { Button, CenteredScreen, EmptyState, Screen } from '@trades/ui';
 import { useTexts } from '../../platform/language';
+import { EmptyList } from './empty-list';
 import { texts } from './texts';
 
 export function OfficeOnlyScreen() {
@@ -12,6 +13,17 @@ export function OfficeOnlyScreen() {
         text={t('officeOnlyText')}
         action={<Button label={t('goHome')} href="/" />}
       />
+    </Screen>
+  );
+}
+
+/** For the address of a record that this device does not have. */
+export function MissingRecordScreen({ kind, back, ...words }: Record<'kind' | 'title' | 'text' | 'back', string>) {
+  return (
+    <Screen title={kind} back={back}>
+      <EmptyList>
+        <EmptyState icon="search" {...words} />
+      </EmptyList>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useCalendars, useLocales } from 'expo-localization';
 import { DarkTheme, DefaultTheme, router, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
+import { Linking } from 'react-native';
 import { ReasonsContext } from '../../platform/language/explain';
 import { FormatProvider } from '../../platform/language/format';
 import { LanguageProvider, useLanguage } from '../../platform/language/language';
@@ -35,7 +36,8 @@ function Kit({ children }: { children: ReactNode }) {
     () => ({
       language,
       word: kitTexts[language],
-      open: (href) => router.navigate(href),
+      // The router would load another site in place of the app, rather than in a new tab.
+      open: (href) => (href.startsWith('/') ? router.navigate(href) : Linking.openURL(href)),
       goBack: (parentHref) => (router.canGoBack() ? router.back() : router.replace(parentHref)),
       WindowTitle,
     }),

@@ -35,7 +35,11 @@ export function SomeRows<Row extends { id: string }>({ rows, none, firstCount = 
         <Fragment key={row.id}>{children(row)}</Fragment>
       ))}
       {count > 0 && (
-        <Button label={t('showMore', { count })} variant="quiet" onPress={() => setShownCount(shownCount + ROWS_PER_STEP)} />
+        <Button
+          label={t('showMore', { count })}
+          variant="quiet"
+          onPress={() => setShownCount(shownCount + ROWS_PER_STEP)}
+        />
       )}
     </>
   );

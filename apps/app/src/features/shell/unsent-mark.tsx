@@ -1,4 +1,4 @@
-import { SyncMark } from '@trades/ui';
+import { Inline, SyncMark, Text } from '@trades/ui';
 import { useTexts } from '../../platform/language';
 import { useIsUnsent } from '../../platform/session/device-context';
 import { texts } from './texts';
@@ -7,4 +7,16 @@ import { texts } from './texts';
 export function UnsentMark({ rowId }: { rowId: string }) {
   const t = useTexts(texts);
   return useIsUnsent(rowId) && <SyncMark state="waiting" label={t('notSentYet')} />;
+}
+
+/** A table's cell that names the row. */
+export function WithUnsentMark({ rowId, text }: { rowId: string; text: string }) {
+  return (
+    <Inline>
+      <Text numberOfLines={1} style={{ flexShrink: 1 }}>
+        {text}
+      </Text>
+      <UnsentMark rowId={rowId} />
+    </Inline>
+  );
 }

@@ -1,27 +1,73 @@
-import { assignment } from '@trades/domain/planning/assignment';
 import { project } from '@trades/domain/projects/project';
 import { isAdmin } from '@trades/kernel';
-import { ListRow, Screen, Section, Text } from '@trades/ui';
-import { useRows } from '../../platform/database/hooks';
+import { Columns, Notice, Screen, Section, Stack, useTheme } from '@trades/ui';
+import { useCount } from '../../platform/database/hooks';
 import { useFormat, useTexts } from '../../platform/language';
-import { useActor } from '../../platform/session/device-context';
+import { useActor, useSyncState } from '../../platform/session/device-context';
 import { useToday } from '../../platform/session/use-today';
+import { ClockButton } from '../time/clock-button';
+import { ClockCard } from '../time/clock-card';
+import { AtWork } from './at-work';
+import { FirstSteps, useIsNewFirm } from './first-steps';
+import { Needs } from './needs';
+import { OpenTasks } from './open-tasks';
+import { FirmPlan, OwnPlan } from './plan';
 import { texts } from './texts';
+
+const GAP = 8;
 
 export function TodayScreen() {
   const t = useTexts(texts);
-  const actor = useActor();
-  const date = useToday();
-  const planned = useRows(assignment, { where: { date, userId: isAdmin(actor) ? undefined : actor.userId } }) ?? [];
-  const sites = useRows(project, { where: { id: { in: planned.map(({ projectId }) => projectId) } } }) ?? [];
+  const today = useToday();
+  const Sections = isAdmin(useActor()) ? ForOffice : ForWorker;
   return (
-    <Screen title={t('today')} subtitle={useFormat().day(date)}>
-      <Section title={t('plan')} flush={sites.length > 0}>
-        {sites.map(({ id, title, siteAddress }) => (
-          <ListRow key={id} title={title} subtitle={siteAddress} />
-        ))}
-        {sites.length === 0 && <Text color="secondary">{t('noPlan')}</Text>}
-      </Section>
+    <Screen title={t('today')} subtitle={useFormat().day(today)} mainAction={<ClockButton />}>
+      <Sections today={today} />
+      <UnsentCount />
     </Screen>
   );
+}
+
+function ForWorker({ today }: { today: string }) {
+  const { userId } = useActor();
+  return (
+    <Columns gap={GAP}>
+      <Stack gap={GAP}>
+        <ClockCard />
+        <OwnPlan today={today} />
+      </Stack>
+      <OpenTasks today={today} assigneeId={userId} />
+    </Columns>
+  );
+}
+
+function ForOffice({ today }: { today: string }) {
+  const t = useTexts(texts);
+  const { isOffice } = useTheme();
+  const isNew = useIsNewFirm();
+  const hasProjects = Boolean(useCount(project));
+  if (isNew === undefined) return null;
+  return (
+    <Columns gap={isOffice ? 1.5 * GAP : GAP} shares={[4, 3]}>
+      <Stack gap={GAP}>
+        {isNew && <FirstSteps />}
+        <Needs hideEmpty={isNew} />
+        {hasProjects && <FirmPlan today={today} />}
+        {hasProjects && <OpenTasks today={today} />}
+      </Stack>
+      <Stack gap={GAP}>
+        <Section title={t('ownClock')}>
+          <ClockCard />
+        </Section>
+        <AtWork hideEmpty={isNew} />
+      </Stack>
+    </Columns>
+  );
+}
+
+function UnsentCount() {
+  const t = useTexts(texts);
+  const { outbox, connection = 'online' } = useSyncState();
+  const count = outbox.filter(({ state }) => state === 'waiting').length;
+  return connection !== 'online' && count > 0 && <Notice tone="waiting" icon="offline" text={t('unsent', { count })} />;
 }

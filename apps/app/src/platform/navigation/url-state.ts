@@ -11,6 +11,9 @@ export function useUrlState<Value extends string = string>(
   return [isValid ? given : initial, (value) => router.setParams({ [name]: value === initial ? undefined : value })];
 }
 
+export const clearUrlState = (...names: string[]): void =>
+  router.setParams(Object.fromEntries(names.map((name) => [name, undefined])));
+
 /** For a screen that serves both `path` and `path/<id>`. The list's `filters` stay in the URL throughout. */
 export function useListRoute(path: string, filters: string[]) {
   const { id, ...params } = useLocalSearchParams<Record<string, string>>();

@@ -49,7 +49,13 @@ export function ProjectTasks({ projectId }: { projectId: string }) {
           <Stack grow>
             <QuickAdd projectId={projectId} />
           </Stack>
-          <Button label={t('suggestions')} icon="task" variant="secondary" iconOnly={!isOffice} onPress={() => setSuggesting(true)} />
+          <Button
+            label={t('suggestions')}
+            icon="task"
+            variant="secondary"
+            iconOnly={!isOffice}
+            onPress={() => setSuggesting(true)}
+          />
         </Inline>
         <SomeRows
           rows={byUrgency(tasks.filter(({ done }) => !done))}

@@ -22,7 +22,8 @@ export function TaskRow({ row, today, context, ...rest }: TaskRowProps) {
   const act = useAction();
   const { id, title, dueDate } = row;
   const mark = (done: boolean) => () => device.patch(task, id, { done });
-  const tick = (done: boolean) => act(mark(done), done ? { done: t('ticked', { title }), undo: mark(false) } : undefined);
+  const tick = (done: boolean) =>
+    act(mark(done), done ? { done: t('ticked', { title }), undo: mark(false) } : undefined);
   const due = dueDate !== null && (dueDate === today ? t('dueToday') : t('due', { day: format.day(dueDate) }));
   return (
     <ListRow
