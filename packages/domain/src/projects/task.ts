@@ -10,6 +10,7 @@ export const task = entity('tasks', {
   },
   workerSees: { granted: 'projectId' },
   grants: { scope: 'projectId', to: 'assigneeId' },
+  indexed: ['done'],
   edit: {
     fields: ['title', 'assigneeId', 'dueDate', 'done'],
     createWith: ['projectId'],

@@ -2,9 +2,8 @@ import { addressLine } from '@trades/domain/customers/address';
 import { type Customer, customer } from '@trades/domain/customers/customer';
 import { countryName } from '@trades/domain/locale/country-name';
 import { Button, Facts, Link, Menu, Notice, Screen } from '@trades/ui';
-import { useState } from 'react';
 import { useRow } from '../../platform/database/hooks';
-import { useAction, useDeletion } from '../../platform/forms';
+import { useAction, useDeletion, useFormDialog } from '../../platform/forms';
 import { LANGUAGE_OPTIONS, useLanguage, useTexts } from '../../platform/language';
 import { mailHref, mapHref, phoneHref } from '../../platform/navigation/outside-links';
 import { useCompany, useDevice } from '../../platform/session/device-context';
@@ -26,7 +25,7 @@ function FoundCustomer({ row, listHref }: { row: Customer; listHref: string }) {
   const t = useTexts(texts);
   const device = useDevice();
   const act = useAction();
-  const [editing, setEditing] = useState(false);
+  const editing = useFormDialog(customer, 'patch');
   const { id, name, number, kind, archived } = row;
   const archive = () => device.patch(customer, id, { archived: true });
   const restore = () => device.patch(customer, id, { archived: false });
@@ -44,7 +43,7 @@ function FoundCustomer({ row, listHref }: { row: Customer; listHref: string }) {
 
   const actions = (
     <>
-      <Button label={t('edit')} icon="edit" iconOnly onPress={() => setEditing(true)} />
+      <Button label={t('edit')} icon="edit" iconOnly onPress={editing.open} />
       {!archived && (
         <Menu
           items={[
@@ -77,7 +76,7 @@ function FoundCustomer({ row, listHref }: { row: Customer; listHref: string }) {
       <CustomerFacts row={row} />
       <CustomerProjects customer={row} />
       <DocumentList customerId={id} />
-      {editing && <CustomerDialog customer={row} onClose={() => setEditing(false)} />}
+      {editing.shown && <CustomerDialog customer={row} {...editing.shown} />}
       {deletion.dialog}
     </Screen>
   );

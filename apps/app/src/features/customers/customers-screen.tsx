@@ -1,5 +1,5 @@
 import { addressLine } from '@trades/domain/customers/address';
-import type { Customer } from '@trades/domain/customers/customer';
+import { type Customer, customer } from '@trades/domain/customers/customer';
 import {
   Button,
   Chips,
@@ -14,9 +14,10 @@ import {
   Table,
   useTheme,
 } from '@trades/ui';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTexts } from '../../platform/language';
 import { clearUrlState, useListRoute, useUrlState } from '../../platform/navigation/url-state';
+import { useFormDialog } from '../../platform/forms';
 import { EmptyList } from '../shell/empty-list';
 import { UnsentMark, WithUnsentMark } from '../shell/unsent-mark';
 import { CustomerDialog } from './customer-dialog';
@@ -45,7 +46,7 @@ function CustomerList({ currentId, onOpen }: { currentId?: string; onOpen(id: st
   const [query, setQuery] = useUrlState('q', '');
   const [shelf, setShelf] = useUrlState('show', 'current', SHELVES);
   const [sort, setSort] = useUrlState('sort', 'name');
-  const [adding, setAdding] = useState(false);
+  const adding = useFormDialog(customer, 'create');
   const columns = useColumns();
   const customers = useCustomers();
   const rows = useMemo(
@@ -59,7 +60,7 @@ function CustomerList({ currentId, onOpen }: { currentId?: string; onOpen(id: st
         icon="customer"
         title={t(customers.length > 0 ? 'allArchived' : 'none')}
         text={t('noneText')}
-        action={isOffice && <Button label={t('add')} onPress={() => setAdding(true)} />}
+        action={isOffice && <Button label={t('add')} onPress={adding.open} />}
       />
     </EmptyList>
   );
@@ -83,7 +84,7 @@ function CustomerList({ currentId, onOpen }: { currentId?: string; onOpen(id: st
       back={isOffice ? undefined : '/more'}
       layout="fill"
       toolbar={customers?.length !== 0 && toolbar}
-      mainAction={<Button label={t('new')} icon="add" variant="primary" onPress={() => setAdding(true)} />}
+      mainAction={<Button label={t('new')} icon="add" variant="primary" onPress={adding.open} />}
     >
       {isOffice ? (
         <Table
@@ -110,7 +111,7 @@ function CustomerList({ currentId, onOpen }: { currentId?: string; onOpen(id: st
           )}
         />
       )}
-      {adding && <CustomerDialog onSaved={onOpen} onClose={() => setAdding(false)} />}
+      {adding.shown && <CustomerDialog onSaved={onOpen} {...adding.shown} />}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { type Project, project } from '@trades/domain/projects/project';
 import { Button, Menu } from '@trades/ui';
-import { useState } from 'react';
-import { useAction, useDeletion } from '../../platform/forms';
+import { useAction, useDeletion, useFormDialog } from '../../platform/forms';
 import { useTexts } from '../../platform/language';
 import { useDevice } from '../../platform/session/device-context';
 import { ProjectDialog } from './project-dialog';
@@ -14,7 +13,7 @@ export function ProjectActions({ row, listHref }: { row: Project; listHref: stri
   const t = useTexts(texts);
   const device = useDevice();
   const act = useAction();
-  const [editing, setEditing] = useState(false);
+  const editing = useFormDialog(project, 'patch');
   const mark = (status: Project['status']) => () => device.patch(project, row.id, { status });
   const deletion = useDeletion(project, row.id, {
     restore: mark(row.status),
@@ -34,9 +33,9 @@ export function ProjectActions({ row, listHref }: { row: Project; listHref: stri
   }));
   return (
     <>
-      <Button label={t('edit')} icon="edit" iconOnly onPress={() => setEditing(true)} />
+      <Button label={t('edit')} icon="edit" iconOnly onPress={editing.open} />
       <Menu items={[...changes, { label: t('delete'), icon: 'delete', danger: true, onPress: deletion.start }]} />
-      {editing && <ProjectDialog project={row} onClose={() => setEditing(false)} />}
+      {editing.shown && <ProjectDialog project={row} {...editing.shown} />}
       {deletion.dialog}
     </>
   );

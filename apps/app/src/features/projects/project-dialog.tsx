@@ -3,7 +3,7 @@ import type { Customer } from '@trades/domain/customers/customer';
 import { PROJECT_STATUSES, type Project, project } from '@trades/domain/projects/project';
 import { Columns } from '@trades/ui';
 import { useState } from 'react';
-import { FormChips, FormDate, FormDialog, FormSelect, FormText, useForm } from '../../platform/forms';
+import { type Fix, FormChips, FormDate, FormDialog, FormSelect, FormText, useForm } from '../../platform/forms';
 import { useTexts } from '../../platform/language';
 import { useDevice } from '../../platform/session/device-context';
 import { CustomerDialog } from '../customers/customer-dialog';
@@ -17,11 +17,12 @@ interface ProjectDialogProps {
   project?: Project;
   /** Whom a new project is for. */
   customer?: Customer;
+  fix?: Fix;
   onSaved?(id: string): void;
   onClose(): void;
 }
 
-export function ProjectDialog({ project: stored, customer, onSaved, onClose }: ProjectDialogProps) {
+export function ProjectDialog({ project: stored, customer, fix, onSaved, onClose }: ProjectDialogProps) {
   const t = useTexts(texts);
   const device = useDevice();
   const [newCustomerName, setNewCustomerName] = useState<string>();
@@ -34,6 +35,7 @@ export function ProjectDialog({ project: stored, customer, onSaved, onClose }: P
       siteAddress: customer ? addressLine(customer) : '',
     },
     draft: `project/${stored?.id ?? `new/${customer?.id ?? ''}`}`,
+    fix,
     async onSubmit(values, changed) {
       if (stored) await device.patch(project, stored.id, changed);
       const id = stored?.id ?? (await device.create(project, values));

@@ -16,11 +16,12 @@ import {
   Table,
   useTheme,
 } from '@trades/ui';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useCount, useRows } from '../../platform/database/hooks';
 import { useFormat, useTexts } from '../../platform/language';
 import { useListRoute, useUrlState } from '../../platform/navigation/url-state';
 import { useActor } from '../../platform/session/device-context';
+import { useFormDialog } from '../../platform/forms';
 import { EmptyList } from '../shell/empty-list';
 import { WithUnsentMark } from '../shell/unsent-mark';
 import { ProjectDialog } from './project-dialog';
@@ -49,7 +50,7 @@ function ProjectList({ currentId, onOpen }: { currentId?: string; onOpen(id: str
   const [query, setQuery] = useUrlState('q', '');
   const [filter, setFilter] = useUrlState('status', 'open', FILTERS);
   const [sort, setSort] = useUrlState('sort', '');
-  const [adding, setAdding] = useState(false);
+  const adding = useFormDialog(project, 'create');
   const columns = useColumns();
   const rows = useFoundProjects(filter, query);
   const total = useCount(project);
@@ -62,7 +63,7 @@ function ProjectList({ currentId, onOpen }: { currentId?: string; onOpen(id: str
         icon="project"
         title={t(mayAdd ? 'none' : 'noAssignments')}
         text={t(mayAdd ? 'noneText' : 'noAssignmentsText')}
-        action={mayAdd && isOffice && <Button label={t('add')} onPress={() => setAdding(true)} />}
+        action={mayAdd && isOffice && <Button label={t('add')} onPress={adding.open} />}
       />
     </EmptyList>
   );
@@ -86,7 +87,7 @@ function ProjectList({ currentId, onOpen }: { currentId?: string; onOpen(id: str
       title={t('projects')}
       layout="fill"
       toolbar={total !== 0 && toolbar}
-      mainAction={mayAdd && <Button label={t('new')} icon="add" variant="primary" onPress={() => setAdding(true)} />}
+      mainAction={mayAdd && <Button label={t('new')} icon="add" variant="primary" onPress={adding.open} />}
     >
       {isOffice ? (
         <Table
@@ -106,7 +107,7 @@ function ProjectList({ currentId, onOpen }: { currentId?: string; onOpen(id: str
           renderRow={(row) => <ProjectRow row={row} subtitle={row.customerName} />}
         />
       )}
-      {adding && <ProjectDialog onSaved={onOpen} onClose={() => setAdding(false)} />}
+      {adding.shown && <ProjectDialog onSaved={onOpen} {...adding.shown} />}
     </Screen>
   );
 }

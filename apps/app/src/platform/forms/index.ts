@@ -6,3 +6,4 @@ export { useAction } from './use-action';
 export { useDeletion } from './use-deletion';
 export { type Fix, useFix } from './use-fix';
 export { type FormHandle, useForm } from './use-form';
+export { useEditFix, useFormDialog } from './use-form-dialog';

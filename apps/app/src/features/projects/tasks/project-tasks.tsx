@@ -3,9 +3,10 @@ import { isAdmin } from '@trades/kernel';
 import { Button, Inline, makeStyles, Section, Select, Stack, space, useTheme } from '@trades/ui';
 import { useState } from 'react';
 import { useRows } from '../../../platform/database/hooks';
-import { Form, FormText, useAction, useForm } from '../../../platform/forms';
+import { Form, FormText, useAction, useEditFix, useForm } from '../../../platform/forms';
 import { useTexts } from '../../../platform/language';
 import { useActor, useDevice } from '../../../platform/session/device-context';
+import { clearUrlState } from '../../../platform/navigation/url-state';
 import { useToday } from '../../../platform/session/use-today';
 import { SomeRows } from '../../shell/some-rows';
 import { useUserNames } from '../../team/names';
@@ -26,11 +27,12 @@ export function ProjectTasks({ projectId }: { projectId: string }) {
   const today = useToday();
   const [editedId, setEditedId] = useState<string>();
   const [suggesting, setSuggesting] = useState(false);
+  const fix = useEditFix(task, 'patch');
   const tasks = useRows(task, { where: { projectId }, orderBy: { id: 'asc' } });
   if (!tasks) return null;
 
   const finished = tasks.filter(({ done }) => done);
-  const edited = tasks.find(({ id }) => id === editedId);
+  const edited = tasks.find(({ id }) => id === (fix?.rowId ?? editedId));
   const assignsInRow = mayEdit && isOffice;
   const renderRow = (row: Task) => (
     <TaskRow
@@ -70,7 +72,7 @@ export function ProjectTasks({ projectId }: { projectId: string }) {
           <SomeRows rows={finished}>{renderRow}</SomeRows>
         </Section>
       )}
-      {edited && <TaskDialog row={edited} onClose={() => setEditedId(undefined)} />}
+      {edited && <TaskDialog row={edited} fix={fix} onClose={() => (fix ? clearUrlState('fix') : setEditedId(undefined))} />}
       {suggesting && <TemplatesDialog projectId={projectId} tasks={tasks} onClose={() => setSuggesting(false)} />}
     </>
   );
@@ -84,6 +86,7 @@ function QuickAdd({ projectId }: { projectId: string }) {
     values: { title: '' },
     draft: `task/new/${projectId}`,
     clearOnSave: true,
+    fix: useEditFix(task, 'create'),
     onSubmit: ({ title }) => device.create(task, { projectId, title }),
   });
   return (

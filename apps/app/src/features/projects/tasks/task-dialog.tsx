@@ -1,18 +1,18 @@
 import { type Task, task } from '@trades/domain/projects/task';
 import { Button, Columns } from '@trades/ui';
-import { FormDate, FormDialog, FormSelect, FormText, useAction, useForm } from '../../../platform/forms';
+import { type Fix, FormDate, FormDialog, FormSelect, FormText, useAction, useForm } from '../../../platform/forms';
 import { useTexts } from '../../../platform/language';
 import { useDevice } from '../../../platform/session/device-context';
 import { useMemberOptions } from '../../team/names';
 import { texts } from './texts';
 
-const schema = task.schema.pick({ title: true, assigneeId: true, dueDate: true });
+const schema = task.schema.omit({ id: true, projectId: true });
 
 export function useAssigneeOptions(assigneeId: string | null) {
   return [{ value: null, label: useTexts(texts)('nobody') }, ...useMemberOptions(assigneeId)];
 }
 
-export function TaskDialog({ row, onClose }: { row: Task; onClose(): void }) {
+export function TaskDialog({ row, fix, onClose }: { row: Task; fix?: Fix; onClose(): void }) {
   const t = useTexts(texts);
   const device = useDevice();
   const act = useAction();
@@ -21,6 +21,7 @@ export function TaskDialog({ row, onClose }: { row: Task; onClose(): void }) {
     schema,
     values: row,
     draft: `task/${row.id}`,
+    fix,
     onSubmit: (_, changed) => device.patch(task, row.id, changed).then(onClose),
   });
 
