@@ -99,10 +99,21 @@ export function useForm<Values extends Typed>(setup: FormSetup<Values>): FormHan
     else setFailure(explain(error));
   }
 
+  const save = async (valid: Typed) => onSubmit(valid as Values, differing(valid, stored.current) as Partial<Values>);
+
+  // A quick typist is into the next entry before this one is stored.
+  function clearAndSave(valid: Typed) {
+    restart(stored.current);
+    saving.current = false;
+    return save(valid).catch((error) => {
+      reset(valid, { keepFieldsRef: true });
+      throw error;
+    });
+  }
+
   const attempt = handleSubmit(
     async (valid) => {
-      await onSubmit(valid as Values, differing(valid, stored.current) as Partial<Values>);
-      restart(clearOnSave ? stored.current : { ...stored.current, ...valid });
+      await (clearOnSave ? clearAndSave(valid) : save(valid).then(() => restart({ ...stored.current, ...valid })));
       await fix?.settle();
     },
     (errors) => {
