@@ -15,9 +15,9 @@ import {
   useTheme,
 } from '@trades/ui';
 import { useMemo } from 'react';
+import { useFormDialog } from '../../platform/forms';
 import { useTexts } from '../../platform/language';
 import { clearUrlState, useListRoute, useUrlState } from '../../platform/navigation/url-state';
-import { useFormDialog } from '../../platform/forms';
 import { EmptyList } from '../shell/empty-list';
 import { UnsentMark, WithUnsentMark } from '../shell/unsent-mark';
 import { CustomerDialog } from './customer-dialog';

@@ -18,10 +18,10 @@ import {
 } from '@trades/ui';
 import { useMemo } from 'react';
 import { useCount, useRows } from '../../platform/database/hooks';
+import { useFormDialog } from '../../platform/forms';
 import { useFormat, useTexts } from '../../platform/language';
 import { useListRoute, useUrlState } from '../../platform/navigation/url-state';
 import { useActor } from '../../platform/session/device-context';
-import { useFormDialog } from '../../platform/forms';
 import { EmptyList } from '../shell/empty-list';
 import { WithUnsentMark } from '../shell/unsent-mark';
 import { ProjectDialog } from './project-dialog';

@@ -1,5 +1,6 @@
 import { customer } from '@trades/domain/customers/customer';
 import { document } from '@trades/domain/invoicing/document';
+import { sellerGaps } from '@trades/domain/invoicing/gaps';
 import { project } from '@trades/domain/projects/project';
 import { invitation } from '@trades/domain/team/invitation';
 import { user } from '@trades/domain/team/user';
@@ -18,11 +19,11 @@ export function useIsNewFirm(): boolean | undefined {
 
 export function FirstSteps() {
   const t = useTexts(texts);
-  const { street, city, taxNumber, vatId, iban, mailReady } = useCompany();
+  const company = useCompany();
   const people = (useCount(user) ?? 0) + (useCount(invitation) ?? 0);
   const steps = [
-    { name: 'company', icon: 'company', href: '/company', done: street && city && (taxNumber || vatId) && iban },
-    { name: 'mail', icon: 'mail', href: '/company?tab=mail', done: mailReady },
+    { name: 'company', icon: 'company', href: '/company', done: sellerGaps(company, 'invoice').length === 0 },
+    { name: 'mail', icon: 'mail', href: '/company?tab=mail', done: company.mailReady },
     { name: 'team', icon: 'team', href: '/team', done: people > 1 },
     { name: 'customer', icon: 'customer', href: '/customers', done: useCount(customer) },
     { name: 'project', icon: 'project', href: '/projects', done: useCount(project) },

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useRows } from '../../../platform/database/hooks';
 import { Form, FormText, useAction, useEditFix, useForm } from '../../../platform/forms';
 import { useTexts } from '../../../platform/language';
-import { useActor, useDevice } from '../../../platform/session/device-context';
 import { clearUrlState } from '../../../platform/navigation/url-state';
+import { useActor, useDevice } from '../../../platform/session/device-context';
 import { useToday } from '../../../platform/session/use-today';
 import { SomeRows } from '../../shell/some-rows';
 import { useUserNames } from '../../team/names';
@@ -72,7 +72,9 @@ export function ProjectTasks({ projectId }: { projectId: string }) {
           <SomeRows rows={finished}>{renderRow}</SomeRows>
         </Section>
       )}
-      {edited && <TaskDialog row={edited} fix={fix} onClose={() => (fix ? clearUrlState('fix') : setEditedId(undefined))} />}
+      {edited && (
+        <TaskDialog row={edited} fix={fix} onClose={() => (fix ? clearUrlState('fix') : setEditedId(undefined))} />
+      )}
       {suggesting && <TemplatesDialog projectId={projectId} tasks={tasks} onClose={() => setSuggesting(false)} />}
     </>
   );
