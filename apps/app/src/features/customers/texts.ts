@@ -33,7 +33,7 @@ export const texts = defineTexts({
     phone: 'Phone',
     email: 'E-mail',
     billing: 'Quotes and invoices',
-    language: 'Language of documents',
+    language: 'Document language',
     companyLanguage: 'Same as the company',
     vatId: 'VAT ID',
     buyerReference: 'Buyer reference',

@@ -2,7 +2,7 @@ import { defineTexts } from '../../platform/language/texts';
 
 export const texts = defineTexts({
   en: {
-    upcoming: 'From today',
+    upcoming: 'Planned',
     earlier: 'Earlier',
     none: 'Nobody is planned for today or later.',
     plan: 'Plan a person',
@@ -20,7 +20,7 @@ export const texts = defineTexts({
     removed: 'Taken off the plan',
   },
   de: {
-    upcoming: 'Ab heute',
+    upcoming: 'Eingeplant',
     earlier: 'Früher',
     none: 'Für heute oder später ist niemand eingeplant.',
     plan: 'Einplanen',

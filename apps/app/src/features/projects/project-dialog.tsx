@@ -10,7 +10,7 @@ import { CustomerDialog } from '../customers/customer-dialog';
 import { useCustomerOptions } from '../customers/options';
 import { texts } from './texts';
 
-const schema = project.schema.omit({ id: true });
+const schema = project.schema.omit({ id: true, vobRule: true });
 
 interface ProjectDialogProps {
   /** The project to edit. Without one, a new one is made. */

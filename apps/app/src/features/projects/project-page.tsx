@@ -1,7 +1,7 @@
 import { customer } from '@trades/domain/customers/customer';
 import { project } from '@trades/domain/projects/project';
 import { isAdmin } from '@trades/kernel';
-import { Screen, Stack, Tabs } from '@trades/ui';
+import { Screen, Stack, Tabs, useTheme } from '@trades/ui';
 import { useRow } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
@@ -26,6 +26,7 @@ const OFFICE_TABS = [...CREW_TABS, { name: 'documents', Panel: DocumentList }] a
 export function ProjectPage({ id, listHref }: { id: string; listHref: string }) {
   const t = useTexts(texts);
   const forOffice = isAdmin(useActor());
+  const atDesk = useTheme().isOffice && forOffice;
   const row = useRow(project, id);
   const client = useRow(customer, row?.customerId);
   const [tabName, setTabName] = useUrlState('tab', CREW_TABS[0].name as string);
@@ -40,7 +41,7 @@ export function ProjectPage({ id, listHref }: { id: string; listHref: string }) 
       title={row.title}
       back={listHref}
       actions={forOffice && <ProjectActions row={row} listHref={listHref} />}
-      mainAction={row.status !== 'archived' && <ClockButton projectId={id} />}
+      mainAction={!atDesk && row.status !== 'archived' && <ClockButton projectId={id} />}
     >
       <ProjectSummary row={row} customer={client} />
       <Stack gap={5}>

@@ -32,6 +32,7 @@ import { texts } from './texts';
 const FILTERS = ['open', ...PROJECT_STATUSES, 'all'] as const;
 
 type Listed = Project & { customerName: string };
+type ColumnKey = 'title' | 'customerName' | 'siteAddress' | 'status' | 'startDate' | 'endDate';
 
 export function ProjectsScreen() {
   const { id, listHref, open } = useListRoute('/projects', ['q', 'status', 'sort']);
@@ -70,17 +71,18 @@ function ProjectList({ currentId, onOpen }: { currentId?: string; onOpen(id: str
   const searchField = <SearchField label={t('search')} value={query} onChange={setQuery} />;
   const options = FILTERS.map((value) => ({ value, label: t(value) }));
   const status = { label: t('status'), hideLabel: true, options, value: filter, onChange: setFilter };
-  const toolbar = isOffice ? (
-    <>
-      {searchField}
-      <Chips {...status} />
-    </>
-  ) : (
-    <Columns always gap={2} shares={[5, 3]}>
-      {searchField}
-      <Select {...status} />
-    </Columns>
-  );
+  const toolbar =
+    isOffice && !currentId ? (
+      <>
+        {searchField}
+        <Chips {...status} />
+      </>
+    ) : (
+      <Columns always gap={2} shares={[5, 3]}>
+        {searchField}
+        <Select {...status} />
+      </Columns>
+    );
 
   return (
     <Screen
@@ -131,7 +133,7 @@ function useColumns() {
   const t = useTexts(texts);
   const format = useFormat();
   return useMemo((): Column<Listed>[] => {
-    const column = (key: keyof Listed, title: string, look: Partial<Column<Listed>>) => ({
+    const column = (key: ColumnKey, title: string, look: Partial<Column<Listed>>) => ({
       key,
       title,
       cell: (row: Listed) => row[key],
@@ -151,6 +153,7 @@ function useColumns() {
       column('siteAddress', t('siteAddress'), { hideBelow: 760 }),
       column('status', t('status'), {
         width: 108,
+        hideBelow: 360,
         cell: ({ status }) => <ProjectStatus status={status} />,
         sortBy: ({ status }) => PROJECT_STATUSES.indexOf(status),
       }),

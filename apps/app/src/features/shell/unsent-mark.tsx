@@ -12,7 +12,7 @@ export function UnsentMark({ rowId }: { rowId: string }) {
 /** A table's cell that names the row. */
 export function WithUnsentMark({ rowId, text }: { rowId: string; text: string }) {
   return (
-    <Inline>
+    <Inline grow>
       <Text numberOfLines={1} style={{ flexShrink: 1 }}>
         {text}
       </Text>

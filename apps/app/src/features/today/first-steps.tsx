@@ -4,7 +4,7 @@ import { sellerGaps } from '@trades/domain/invoicing/gaps';
 import { project } from '@trades/domain/projects/project';
 import { invitation } from '@trades/domain/team/invitation';
 import { user } from '@trades/domain/team/user';
-import { Icon, ListRow, Section, Status } from '@trades/ui';
+import { Icon, ListRow, Section, Status, Text } from '@trades/ui';
 import { useCount } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { useCompany, useSyncState } from '../../platform/session/device-context';
@@ -31,7 +31,7 @@ export function FirstSteps() {
   ] as const;
   const progress = t('stepsDone', { done: steps.filter(({ done }) => done).length, total: steps.length });
   return (
-    <Section title={t('firstSteps')} hint={progress} flush>
+    <Section title={t('firstSteps')} action={<Text color="secondary">{progress}</Text>} flush>
       {steps.map(({ name, icon, href, done }) => (
         <ListRow
           key={name}

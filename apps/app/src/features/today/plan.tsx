@@ -42,30 +42,35 @@ export function FirmPlan({ today }: { today: string }) {
   );
 }
 
-/** Where to go today, and on the next day that is planned. */
+function useOwnSites(date: string) {
+  const { userId } = useActor();
+  return useSites(date)?.filter(({ crew }) => crew.some((each) => each.userId === userId));
+}
+
 export function OwnPlan({ today }: { today: string }) {
   const t = useTexts(texts);
-  const format = useFormat();
-  const { userId } = useActor();
-  const isOwn = ({ crew }: Site) => crew.some((each) => each.userId === userId);
-  const [next] =
-    useRows(assignment, { where: { userId, date: { gt: today } }, orderBy: { date: 'asc' }, limit: 1 }) ?? [];
-  const sites = useSites(today)?.filter(isOwn);
-  const nextSites = useSites(next?.date ?? today)?.filter(isOwn);
   const none = t(useCount(project) === 0 ? 'noAssignments' : 'noOwnPlan');
   return (
-    <>
-      <Section title={t('plan')} flush>
-        <SomeRows rows={sites} none={none}>
-          {(site) => <OwnSite site={site} />}
-        </SomeRows>
-      </Section>
-      {next && (
-        <Section title={t('next', { day: format.day(next.date) })} flush>
-          <SomeRows rows={nextSites}>{siteRow}</SomeRows>
-        </Section>
-      )}
-    </>
+    <Section title={t('plan')} flush>
+      <SomeRows rows={useOwnSites(today)} none={none}>
+        {(site) => <OwnSite site={site} />}
+      </SomeRows>
+    </Section>
+  );
+}
+
+/** Where to go on the next day that is planned. */
+export function NextPlan({ today }: { today: string }) {
+  const t = useTexts(texts);
+  const format = useFormat();
+  const where = { userId: useActor().userId, date: { gt: today } };
+  const date = useRows(assignment, { where, orderBy: { date: 'asc' }, limit: 1 })?.[0]?.date;
+  const sites = useOwnSites(date ?? today);
+  if (!date) return null;
+  return (
+    <Section title={t('next', { day: format.day(date) })} flush>
+      <SomeRows rows={sites}>{siteRow}</SomeRows>
+    </Section>
   );
 }
 

@@ -11,7 +11,7 @@ import { AtWork } from './at-work';
 import { FirstSteps, useIsNewFirm } from './first-steps';
 import { Needs } from './needs';
 import { OpenTasks } from './open-tasks';
-import { FirmPlan, OwnPlan } from './plan';
+import { FirmPlan, NextPlan, OwnPlan } from './plan';
 import { texts } from './texts';
 
 const GAP = 8;
@@ -36,7 +36,10 @@ function ForWorker({ today }: { today: string }) {
         <ClockCard />
         <OwnPlan today={today} />
       </Stack>
-      <OpenTasks today={today} assigneeId={userId} />
+      <Stack gap={GAP}>
+        <OpenTasks today={today} assigneeId={userId} />
+        <NextPlan today={today} />
+      </Stack>
     </Columns>
   );
 }

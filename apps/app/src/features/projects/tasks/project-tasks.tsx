@@ -21,6 +21,7 @@ const newTask = task.schema.pick({ title: true });
 
 export function ProjectTasks({ projectId }: { projectId: string }) {
   const t = useTexts(texts);
+  const styles = useStyles();
   const { isOffice } = useTheme();
   const mayEdit = isAdmin(useActor());
   const names = useUserNames();
@@ -47,7 +48,7 @@ export function ProjectTasks({ projectId }: { projectId: string }) {
   return (
     <>
       <Stack gap={0}>
-        <Inline align="start">
+        <Inline align="start" style={styles.adding}>
           <Stack grow>
             <QuickAdd projectId={projectId} />
           </Stack>
@@ -123,4 +124,4 @@ function AssigneeCell({ row: { id, title, assigneeId } }: { row: Task }) {
   );
 }
 
-const useStyles = makeStyles(() => ({ assignee: { width: space(38) } }));
+const useStyles = makeStyles(() => ({ adding: { marginBottom: space(2) }, assignee: { width: space(38) } }));
