@@ -40,7 +40,21 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digest: async (algorithm, bytes) => require('node:crypto').createHash(algorithm).update(bytes).digest(),
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+
+jest.mock('expo-file-system', () => require('./phone-files'));
+afterAll(() => require('node:fs').rmSync(require('./phone-files').root, { recursive: true }));
+
+// Under Node, tus-js-client takes a file's bytes where a phone's takes its address.
+jest.mock('tus-js-client', () => {
+  const { Upload } = jest.requireActual('tus-js-client');
+  const read = (file) => require('node:fs').readFileSync(require('./phone-files').pathOf(file));
+  return { Upload: jest.fn((file, options) => new Upload(read(file), options)) };
+});
 
 jest.mock('expo-network', () => {
   const listeners = new Set();

@@ -3,6 +3,7 @@ import { companyFeature } from './features/company/feature';
 import { customersFeature } from './features/customers/feature';
 import { invoicingFeature } from './features/invoicing/feature';
 import { measurementsFeature } from './features/measurements/feature';
+import { mediaFeature } from './features/media/feature';
 import { syncFeature } from './features/sync/feature';
 import { teamFeature } from './features/team/feature';
 import { timeFeature } from './features/time/feature';
@@ -17,4 +18,5 @@ export const FEATURES: Feature[] = [
   timeFeature,
   measurementsFeature,
   invoicingFeature,
+  mediaFeature,
 ];

@@ -5,8 +5,8 @@ export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
   summary: string;
-  /** `member` and `admin` need an active user's bearer token. */
-  access: 'public' | 'member' | 'admin';
+  /** `member` and `admin` need an active user's bearer token. `formerMember` takes a deactivated user's too. */
+  access: 'public' | 'formerMember' | 'member' | 'admin';
   /** JSON. Absent when the call sends nothing. */
   body?: z.ZodType;
   /** JSON, with status 200. Any other status carries `{reason, details, message}`. */

@@ -3,6 +3,8 @@ import { company } from './company/company';
 import { customer } from './customers/customer';
 import { invoicing } from './invoicing/model';
 import { measurements } from './measurements/model';
+import { attachment } from './media/attachment';
+import { photo } from './media/photo';
 import { assignment } from './planning/assignment';
 import { project } from './projects/project';
 import { task } from './projects/task';
@@ -31,6 +33,8 @@ export const model: Model = {
     reportItem,
     signature,
     ...measurements.entities,
+    photo,
+    attachment,
     ...invoicing.entities,
   ],
   commands: [

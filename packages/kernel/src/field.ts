@@ -8,6 +8,14 @@ export type Storage = 'id' | 'text' | 'int' | 'decimal' | 'date' | 'instant' | '
  */
 export type OnDelete = 'cascade' | 'clear' | 'archive';
 
+/** What a file that a device makes may be. */
+export interface FileKind {
+  name: string;
+  bytesMax: number;
+  /** Media types. */
+  types: readonly string[];
+}
+
 export interface Field<Value = unknown> {
   storage: Storage;
   schema: z.ZodType<Value>;
@@ -16,6 +24,7 @@ export interface Field<Value = unknown> {
   /** The value of a new row that does not name this field. */
   initial?: Value;
   references?: { entity: string; onDelete: OnDelete };
+  file?: FileKind;
 }
 
 // PostgreSQL refuses NUL and lone surrogates, and no font draws the other control characters.
@@ -28,6 +37,8 @@ const stored = <Value>(storage: Storage, schema: z.ZodType<Value>): Field<Value>
 // Lower case, as PostgreSQL gives ids back: they are compared as text.
 const id = () => stored('id', z.uuid().lowercase());
 const inKnownYears = (value: string) => value >= '1900' && value < '2200';
+
+export const fileHash = z.string().regex(/^[0-9a-f]{64}$/);
 
 export const field = {
   id,
@@ -57,6 +68,8 @@ export const field = {
   date: () => stored('date', z.iso.date().refine(inKnownYears, 'input.range')),
   /** UTC with milliseconds, as `toISOString` writes it, so that instants sort as text. */
   instant: () => stored('instant', z.iso.datetime({ precision: 3 }).refine(inKnownYears, 'input.range')),
+  /** The SHA-256 of a file. The device that writes it uploads the file after the record. */
+  file: (kind: FileKind): Field<string> => ({ ...stored('text', fileHash), file: kind }),
   json: <Value>(schema: z.ZodType<Value>) => stored('json', schema),
 };
 

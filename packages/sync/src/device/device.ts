@@ -17,7 +17,7 @@ import { planEnqueue } from './enqueue';
 import { type Connection, Exchange, type Transport } from './exchange';
 import { Replica } from './replica';
 import type { DeviceStore } from './store';
-import type { OutboxItem, Progress } from './tables';
+import type { OutboxItem, Progress, Upload } from './tables';
 
 export interface DeviceSetup {
   model: Model;
@@ -35,6 +35,8 @@ export interface DeviceState extends Pick<Progress, 'download' | 'syncedAt'> {
   connection?: Connection;
   /** What is waiting or was rejected, oldest first. */
   outbox: readonly OutboxItem[];
+  /** The files that are waiting or were rejected. */
+  uploads: readonly Upload[];
 }
 
 type Intent<Each = Operation> = Each extends unknown ? Omit<Each, 'id' | 'at'> : never;
@@ -55,12 +57,12 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
   const replica = await Replica.open(model, store, { id: newId(), role: actor.role }, () => publish());
   const exchange = new Exchange(replica, store, transport, now);
   const oneRoundAtATime = pLimit(1);
-  let state: DeviceState = { actor, outbox: [], download: null, syncedAt: null };
+  let state: DeviceState = { actor, outbox: [], uploads: [], download: null, syncedAt: null };
 
   function publish(connection = state.connection): void {
     const { role, download, syncedAt } = replica.progress;
     const current = role === state.actor.role ? state.actor : { ...actor, role };
-    state = { actor: current, connection, outbox: replica.items, download, syncedAt };
+    state = { actor: current, connection, outbox: replica.items, uploads: replica.uploads, download, syncedAt };
     for (const listener of listeners) listener();
   }
 
@@ -125,6 +127,12 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
         const item = rejected(id);
         return item ? { ...(await plan(item.operation)), droppedIds: [id] } : {};
       }),
+
+    /** Stores what became of an upload. The bytes travel apart from sync, so that no record waits for them. */
+    markUpload: (upload: Upload, changes: Partial<Pick<Upload, 'state' | 'attempts' | 'refusal'>>) =>
+      replica.step(() => ({ uploads: [{ ...upload, refusal: null, ...changes, settledAt: now() }] })),
+
+    discardUpload: ({ id }: Upload) => replica.step(() => ({ droppedIds: [id] })),
 
     sync: () =>
       oneRoundAtATime(async () => {

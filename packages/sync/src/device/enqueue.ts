@@ -7,7 +7,8 @@ import { type RowSource, Workspace } from '../workspace';
 import { shadowId } from './rebase';
 import type { Step } from './replica';
 import type { DeviceStore, StoredRow } from './store';
-import { type OutboxItem, outbox } from './tables';
+import { type OutboxItem, outbox, type Upload } from './tables';
+import { uploadsOf } from './uploads';
 
 function localRows(store: DeviceStore, operations: Operation[]): RowSource {
   // The rows that commands name are read together when the first is needed, rather than with a query each.
@@ -32,6 +33,7 @@ export async function planEnqueue(
 ) {
   const tx = new Workspace(model, localRows(store, operations));
   const items: OutboxItem[] = [];
+  const uploads: Upload[] = [];
   for (const operation of operations) {
     const context = { tx, actor, at: operation.at };
     const earlierEffects = tx.effects.length;
@@ -43,10 +45,12 @@ export async function planEnqueue(
     const effects = tx.effects.slice(earlierEffects).map(({ before: _before, ...effect }) => effect);
     const position = firstPosition + items.length;
     items.push({ ...outbox.initial, id: operation.id, position, state: 'waiting', operation, effects });
+    uploads.push(...uploadsOf(model, operation.id, tx.effects.slice(earlierEffects)));
   }
 
   return {
     items,
+    uploads,
     shadows: tx.effects.map((effect) => ({
       id: shadowId(effect),
       entity: effect.entity,

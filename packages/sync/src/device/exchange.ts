@@ -12,9 +12,7 @@ import {
 } from '../protocol';
 import type { Replica } from './replica';
 import type { DeviceStore } from './store';
-import { type OutboxItem, outbox, type Progress } from './tables';
-
-const JOURNAL_MS = 30 * 24 * 60 * 60 * 1000;
+import { JOURNAL_MS, type OutboxItem, outbox, type Progress, SETTLED_UPLOADS, upload } from './tables';
 
 interface Answer {
   status: number;
@@ -76,7 +74,10 @@ export class Exchange {
 
   async trimJournal(): Promise<void> {
     const oldest = new Date(Date.parse(this.now()) - JOURNAL_MS).toISOString();
-    const old = await this.store.select(outbox, { where: { state: 'sent', settledAt: { lt: oldest } } });
+    const old = [
+      ...(await this.store.select(outbox, { where: { state: 'sent', settledAt: { lt: oldest } } })),
+      ...(await this.store.select(upload, { where: { state: { in: SETTLED_UPLOADS }, settledAt: { lt: oldest } } })),
+    ];
     if (old.length > 0) await this.replica.step(() => ({ droppedIds: old.map(({ id }) => id) }));
   }
 
@@ -159,8 +160,10 @@ export class Exchange {
   private replayJournal(): Promise<void> {
     return this.replica.step(async () => {
       const journal = await this.store.select(outbox, { where: { state: 'sent' } });
+      const files = await this.store.select(upload, { where: { state: { in: SETTLED_UPLOADS } } });
       return {
         items: journal.map((item) => ({ ...item, state: 'replay', attempts: 0 })),
+        uploads: files.map((file) => ({ ...file, state: 'waiting', attempts: 0 })),
         progress: { cursor: null, head: null },
       };
     });

@@ -1,5 +1,7 @@
 export { type Device, type DeviceSetup, type DeviceState, openDevice } from './device';
 export type { Connection, Transport } from './exchange';
 export { keepInSync } from './keep-in-sync';
+export { keepTrying } from './keep-trying';
 export type { Condition, DeviceStore, Query, StoreChange, StoredRow } from './store';
-export { DEVICE_ENTITIES, isStuck, type OutboxItem } from './tables';
+export { DEVICE_ENTITIES, isStuck, JOURNAL_MS, type OutboxItem, type Upload, upload } from './tables';
+export { dueUploads } from './uploads';

@@ -3,13 +3,25 @@ import pLimit from 'p-limit';
 import { describeShape } from '../lookup';
 import { type News, newsChanges, rebase, type Shadow, shadowId, shadowsAfter } from './rebase';
 import { type DeviceStore, put, remove } from './store';
-import { type OutboxItem, outbox, type Progress, progress, shadow } from './tables';
+import {
+  type OutboxItem,
+  outbox,
+  type Progress,
+  progress,
+  SETTLED_UPLOADS,
+  shadow,
+  type Upload,
+  upload,
+} from './tables';
 
 /** One step of a device, stored in one local transaction. */
 export interface Step {
   news?: News;
   /** Outbox items that are new or changed. */
   items?: OutboxItem[];
+  /** Uploads that are new or changed. */
+  uploads?: Upload[];
+  /** Of outbox items and uploads. */
   droppedIds?: string[];
   /** The rows that a new item changes, as they are now. */
   shadows?: Shadow[];
@@ -27,6 +39,8 @@ export class Replica {
     private readonly onChange: () => void,
     /** The items that are not `sent`, oldest first. */
     public items: readonly OutboxItem[],
+    /** Those that wait or were rejected. */
+    public uploads: readonly Upload[],
     public progress: Progress,
     public lastPosition: number,
   ) {}
@@ -36,20 +50,24 @@ export class Replica {
     const shadows = await store.select(shadow, {});
     const unsent = { in: ['waiting', 'rejected', 'replay'] } as const;
     const items = await store.select(outbox, { where: { state: unsent }, orderBy: { position: 'asc' } });
+    const uploads = await store.select(upload, {
+      where: { state: { in: ['waiting', 'rejected'] } },
+      orderBy: { operationId: 'asc' },
+    });
     const [newest] = await store.select(outbox, { orderBy: { position: 'desc' }, limit: 1 });
     const shape = describeShape(model);
     // An app that knows more fields than before must fetch them for the rows that it already has.
     const current =
       stored?.shape === shape ? stored : { ...progress.initial, ...fresh, ...stored, shape, cursor: null };
     const byId = new Map(shadows.map((each) => [each.id, each]));
-    return new Replica(model, store, byId, onChange, items, current, newest?.position ?? 0);
+    return new Replica(model, store, byId, onChange, items, uploads, current, newest?.position ?? 0);
   }
 
   /** Steps never overlap, and memory follows only once the store has succeeded. */
   step(plan: () => Step | Promise<Step>): Promise<void> {
     return this.oneAtATime(async () => {
       const step = await plan();
-      const { news = {}, items: changed = [], droppedIds = [] } = step;
+      const { news = {}, items: changed = [], uploads = [], droppedIds = [] } = step;
       const replaced = new Set([...droppedIds, ...changed.map(({ id }) => id)]);
       const items = [...this.items.filter(({ id }) => !replaced.has(id)), ...changed]
         .filter(({ state }) => state !== 'sent')
@@ -63,6 +81,8 @@ export class Replica {
         ...changes,
         put(outbox, changed),
         remove(outbox, droppedIds),
+        put(upload, uploads),
+        remove(upload, droppedIds),
         put(progress, [next]),
       ]);
 
@@ -70,9 +90,16 @@ export class Replica {
       for (const id of spent) this.shadows.delete(id);
       for (const { position } of changed) this.lastPosition = Math.max(this.lastPosition, position);
       if (replaced.size > 0) this.items = items;
+      if (uploads.length + droppedIds.length > 0) this.uploads = this.uploadsAfter(uploads, droppedIds);
       this.progress = next;
       this.onChange();
     });
+  }
+
+  private uploadsAfter(changed: Upload[], droppedIds: string[]): Upload[] {
+    const byId = new Map([...this.uploads, ...changed].map((each) => [each.id, each]));
+    for (const id of droppedIds) byId.delete(id);
+    return [...byId.values()].filter(({ state }) => !SETTLED_UPLOADS.includes(state));
   }
 
   private staleShadows({ news, shadows = [] }: Step, replacedItemIds: Set<string>): Shadow[] {

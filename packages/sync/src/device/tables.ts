@@ -1,9 +1,12 @@
-import { entity, field, initially, optional, ROLES, type Row } from '@trades/kernel';
+import { entity, field, fileHash, initially, optional, ROLES, type Row } from '@trades/kernel';
 import * as z from 'zod';
 import { operation, refusal } from '../protocol';
 import type { Effect } from '../workspace';
 
 const ATTEMPTS_BEFORE_FLAG = 10;
+
+/** How long a device can hand its work in again. */
+export const JOURNAL_MS = 30 * 24 * 60 * 60 * 1000;
 
 const count = initially(0, field.int(0, Number.MAX_SAFE_INTEGER));
 
@@ -25,8 +28,30 @@ export const outbox = entity('sync_outbox', {
 
 export type OutboxItem = Row<typeof outbox>;
 
+/** A file that an operation of this device has put into a record. */
+export const upload = entity('sync_uploads', {
+  fields: {
+    entity: field.name(100),
+    rowId: field.id(),
+    field: field.name(100),
+    hash: field.format(fileHash),
+    operationId: field.id(),
+    /** `unwanted`: the server's record is deleted or names another file. Like `sent`, it stays for a while. */
+    state: field.oneOf('waiting', 'rejected', 'sent', 'unwanted'),
+    attempts: count,
+    refusal: optional(field.json(refusal)),
+    settledAt: optional(field.instant()),
+  },
+  workerSees: 'none',
+  indexed: ['state'],
+});
+
+export type Upload = Row<typeof upload>;
+
+export const SETTLED_UPLOADS: readonly Upload['state'][] = ['sent', 'unwanted'];
+
 /** Flagged for the user. It is still retried. */
-export const isStuck = (item: OutboxItem): boolean =>
+export const isStuck = (item: OutboxItem | Upload): boolean =>
   item.state !== 'rejected' && item.attempts >= ATTEMPTS_BEFORE_FLAG;
 
 /** The server's version of a row that waiting operations have changed: `null` if it has none. */
@@ -55,4 +80,4 @@ export const progress = entity('sync_progress', {
 export type Progress = Row<typeof progress>;
 
 /** The tables that a store needs besides the model's. */
-export const DEVICE_ENTITIES = [outbox, shadow, progress];
+export const DEVICE_ENTITIES = [outbox, upload, shadow, progress];

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { type PushRequest, toObject } from '../protocol';
 import { Workspace } from '../workspace';
 import type { Rules } from './batch';
+import { idList } from './columns';
 import { type Commit, drawSeq, OpenCommit } from './commit';
 import { CompanyRows } from './company-rows';
 import type { Database } from './database';
@@ -38,7 +39,15 @@ export function createSyncServer(options: Options) {
     return value;
   }
 
+  /** Those of the rows that the actor may see, as their device would hold them. */
+  async function listFor<E extends Entity>(actor: Actor, entity: E, ids: string[]): Promise<Row<E>[]> {
+    const { fields, rows } = await readTable(db, entity, actor, sql`r.id = any(${idList(ids)})`);
+    return rows.map((row) => ({ ...entity.initial, ...toObject<Row<E>>(fields, row) }));
+  }
+
   return {
+    listFor,
+
     pull: createPull(model, db, options.pageRowsMax),
 
     push: (caller: Caller, request: PushRequest) => push({ ...options, commit }, caller, request),
@@ -52,8 +61,7 @@ export function createSyncServer(options: Options) {
 
     /** A row as the actor's device would hold it, or nothing if they may not see it. */
     async findFor<E extends Entity>(actor: Actor, entity: E, id: string): Promise<Row<E> | undefined> {
-      const { fields, rows } = await readTable(db, entity, actor, sql`r.id = ${id}`);
-      return rows[0] && { ...entity.initial, ...toObject<Row<E>>(fields, rows[0]) };
+      return (await listFor(actor, entity, [id]))[0];
     },
   };
 }

@@ -5,13 +5,14 @@ import { refusals as accounts } from '../accounts/refusals';
 import { refusals as company } from '../company/refusals';
 import { refusals as invoicing } from '../invoicing/refusals';
 import { refusals as measurements } from '../measurements/refusals';
+import { refusals as media } from '../media/refusals';
 import { refusals as planning } from '../planning/refusals';
 import { refusals as projects } from '../projects/refusals';
 import { refusals as sync } from '../sync/refusals';
 import { refusals as team } from '../team/refusals';
 import { refusals as time } from '../time/refusals';
 
-const FEATURES = [general, accounts, company, invoicing, measurements, planning, projects, sync, team, time];
+const FEATURES = [general, accounts, company, invoicing, measurements, media, planning, projects, sync, team, time];
 
 const merged = (language: Language) =>
   Object.fromEntries(FEATURES.flatMap(({ sentences }) => Object.entries(sentences[language])));

@@ -1,3 +1,4 @@
+import { dueUploads } from '@trades/sync/device';
 import { Button, ConfirmDialog } from '@trades/ui';
 import { useState } from 'react';
 import { useAction } from '../../platform/forms';
@@ -10,7 +11,8 @@ export function SignOutButton() {
   const t = useTexts(texts);
   const act = useAction();
   const { signOut } = useSession();
-  const unsent = useSyncState().outbox.length;
+  const state = useSyncState();
+  const unsent = state.outbox.length + dueUploads(state).length;
   const [asking, setAsking] = useState(false);
   return (
     <>

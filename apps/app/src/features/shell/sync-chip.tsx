@@ -1,4 +1,4 @@
-import { isStuck } from '@trades/sync/device';
+import { dueUploads, isStuck } from '@trades/sync/device';
 import { makeStyles, Status, type StatusProps, Touchable } from '@trades/ui';
 import { useTexts } from '../../platform/language';
 import { useSyncState } from '../../platform/session/device-context';
@@ -6,7 +6,9 @@ import { texts } from './texts';
 
 function useSyncStatus(): StatusProps {
   const t = useTexts(texts);
-  const { outbox, connection } = useSyncState();
+  const state = useSyncState();
+  const { connection } = state;
+  const outbox = [...state.outbox, ...dueUploads(state)];
   const offline = connection !== undefined && connection !== 'online';
   const problems = outbox.filter((item) => item.state === 'rejected' || isStuck(item)).length;
   if (problems > 0) return { tone: 'problem', label: t('needsAttention', { count: problems }) };

@@ -19,12 +19,12 @@ function toSql(storage: Storage, value: unknown): SqlValue {
 /** Every column but `id`. */
 export function columnsOf(entity: Entity): Column[] {
   const fields: Record<string, Omit<Field, 'schema'>> = { seq: { storage: 'int', initial: 0 }, ...entity.fields };
-  return Object.entries(fields).map(([key, { storage, initial, references }]) => ({
+  return Object.entries(fields).map(([key, { storage, initial, references, file }]) => ({
     key,
     name: columnName(key),
     storage,
     initial: toSql(storage, initial),
-    indexed: references !== undefined || (entity.indexed?.includes(key) ?? false),
+    indexed: (references ?? file) !== undefined || (entity.indexed?.includes(key) ?? false),
   }));
 }
 

@@ -3,6 +3,7 @@ import type { Actor } from '@trades/kernel';
 import type { Device, DeviceState } from '@trades/sync/device';
 import { createContext, useSyncExternalStore } from 'react';
 import type { Store } from '../database/store';
+import type { Files } from '../files/files';
 import type { Client } from '../server/client';
 import { useRequired } from './use-required';
 
@@ -10,6 +11,7 @@ export interface OpenDevice {
   device: Device;
   store: Store;
   client: Client;
+  files: Files;
   syncNow(): void;
 }
 

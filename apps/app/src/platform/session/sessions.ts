@@ -1,5 +1,6 @@
 import { logOut } from '@trades/domain/accounts/api';
 import type { Session } from '@trades/domain/accounts/session';
+import { type DeviceState, dueUploads, isStuck } from '@trades/sync/device';
 import pLimit from 'p-limit';
 import { type Client, createClient } from '../server/client';
 import { publicCaller } from '../server/send';
@@ -17,6 +18,9 @@ export interface SessionState {
 }
 
 export type Sessions = ReturnType<typeof createSessions>;
+
+const isHandingInFiles = (state: DeviceState) =>
+  dueUploads(state).some((upload) => upload.state === 'waiting' && !isStuck(upload));
 
 /** Who is signed in on this device, from the app's start to signing out. */
 export function createSessions() {
@@ -37,6 +41,7 @@ export function createSessions() {
       const unsubscribe = running.device.subscribe(() => {
         const { connection } = running.device.getState();
         if (state.running !== running || (connection !== 'signedOut' && connection !== 'deactivated')) return;
+        if (connection === 'deactivated' && isHandingInFiles(running.device.getState())) return;
         unsubscribe();
         void end(connection === 'signedOut' ? 'expired' : connection);
       });

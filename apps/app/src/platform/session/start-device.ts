@@ -7,6 +7,9 @@ import { AppState } from 'react-native';
 import { v5, v7 } from 'uuid';
 import { observeQueries } from '../database/query-cache';
 import { openStore } from '../database/store';
+import { startFiles } from '../files/files';
+import { offlineChoice } from '../files/kept';
+import { openVault } from '../files/vault';
 import type { Client } from '../server/client';
 import { listenForChanges } from '../server/live-updates';
 import type { StoredAccount } from './stored-account';
@@ -16,8 +19,9 @@ export type RunningDevice = Awaited<ReturnType<typeof startDevice>>;
 /** Opens the account's own database, and keeps it in step with the server until it is stopped. */
 export async function startDevice({ server, companyId, userId, role }: StoredAccount, client: Client) {
   // Hashed, because a browser's database path holds 64 characters at most.
-  const name = `${v5(`${server}/${companyId}/${userId}`, v5.URL)}.db`;
-  const store = await openStore(await openDatabaseAsync(name), model.entities);
+  const accountKey = v5(`${server}/${companyId}/${userId}`, v5.URL);
+  const name = `${accountKey}.db`;
+  const store = await openStore(await openDatabaseAsync(name), [...model.entities, offlineChoice]);
   const device = await openDevice({
     model,
     store,
@@ -30,24 +34,35 @@ export async function startDevice({ server, companyId, userId, role }: StoredAcc
   const queries = observeQueries(store);
   const loop = keepInSync(device);
   const stopListening = listenForChanges(client, device, loop.nudge);
+  const vault = openVault(accountKey);
+  const files = startFiles({ device, store, client, vault });
+  function syncNow(): void {
+    loop.nudge();
+    files.nudge();
+  }
   const wakers = [
-    addNetworkStateListener(loop.nudge),
-    AppState.addEventListener('change', (state) => state === 'active' && loop.nudge()),
+    addNetworkStateListener(syncNow),
+    AppState.addEventListener('change', (state) => state === 'active' && syncNow()),
   ];
 
   return {
     device,
     store,
     queries,
-    syncNow: loop.nudge,
+    files,
+    syncNow,
     /** With `forget`, the company's data leaves the device too, unless it holds work that exists nowhere else. */
     async stop({ forget }: { forget: boolean }): Promise<void> {
       for (const waker of wakers) waker.remove();
       stopListening();
       loop.stop();
+      files.stop();
       await store.close();
       queries.clear();
-      if (forget && device.getState().outbox.length === 0) await deleteDatabaseAsync(name);
+      const { outbox, uploads } = device.getState();
+      if (!forget || outbox.length + uploads.length > 0) return;
+      await vault.destroy();
+      await deleteDatabaseAsync(name);
     },
   };
 }

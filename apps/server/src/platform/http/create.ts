@@ -32,6 +32,7 @@ const SECURITY_HEADERS = {
       styleSrc: ["'self'", "'unsafe-inline'"],
       fontSrc: ["'self'", 'data:'],
       imgSrc: ["'self'", 'blob:', 'data:'],
+      mediaSrc: ["'self'", 'blob:'],
       connectSrc: ["'self'", 'blob:', 'data:'],
       frameSrc: ["'self'", 'blob:'],
       upgradeInsecureRequests: null,

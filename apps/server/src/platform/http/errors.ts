@@ -20,6 +20,7 @@ const STATUSES: Record<string, number> = {
   'request.unknownPath': 404,
   'account.emailTaken': 409,
   'request.tooLarge': 413,
+  'media.tooLarge': 413,
   'request.tooMany': 429,
   'server.fault': 500,
   'server.unavailable': 503,

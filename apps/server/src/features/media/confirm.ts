@@ -1,0 +1,62 @@
+import { confirmFile, type RecordFile, UPLOAD_PATH } from '@trades/domain/media/api';
+import { model } from '@trades/domain/model';
+import { type Reader, Refusal, refuse } from '@trades/kernel';
+import pLimit from 'p-limit';
+import type { Services } from '../../platform/feature';
+import { sha256 } from '../../platform/files/store';
+import type { Http } from '../../platform/http/routes';
+import { inspect } from './inspect';
+import { findStored, mediaFiles } from './stored';
+import { type Unfinished, uploadName } from './unfinished';
+
+// Each holds its whole file in memory.
+const CHECKS_AT_ONCE_MAX = 2;
+
+export function declarationOf(file: RecordFile) {
+  const entity = model.entities.find(({ name }) => name === file.entity);
+  const kind = entity?.fields[file.field]?.file;
+  return entity && kind ? { entity, kind } : refuse('input.invalid', { fields: ['entity', 'field'] });
+}
+
+/** Whoever has the bytes that a record names may hand them in, even if they can no longer see the record. */
+export async function isWanted(read: Reader, file: RecordFile): Promise<boolean> {
+  const row = await read.find(declarationOf(file).entity, file.rowId);
+  return row?.[file.field] === file.hash;
+}
+
+export function confirmRoute({ serve }: Http, { db, sync, files }: Services, unfinished: Unfinished): void {
+  const inTurn = pLimit(CHECKS_AT_ONCE_MAX);
+
+  async function store(companyId: string, file: RecordFile, uploaded: Buffer): Promise<void> {
+    const { entity, kind } = declarationOf(file);
+    if (sha256(uploaded) !== file.hash) refuse('media.damaged');
+    const { type, bytes, thumbnail } = await inspect(kind, uploaded);
+    const storedHash = await files.put(companyId, bytes);
+    const thumbnailHash = thumbnail && (await files.put(companyId, thumbnail));
+    const stored = { ...file, companyId, type, storedHash, thumbnailHash };
+    await sync.write(companyId, async ({ tx, db }) => {
+      await db.insert(mediaFiles).values(stored).onConflictDoNothing();
+      // The record reaches every device that may see it once more, which tells them that its file is here.
+      if (await isWanted(tx, file)) await tx.update(entity, file.rowId, {});
+    });
+  }
+
+  serve(confirmFile, async ({ body: file, caller }) => {
+    const { companyId } = caller;
+    if (!(await isWanted(sync.read(companyId), file))) return { state: 'unwanted' as const };
+    const [stored] = await findStored(db, companyId, [file]);
+    if (stored) return { state: 'stored' as const };
+
+    const name = uploadName(caller, file);
+    const upload = await unfinished.find(name);
+    if (!upload || upload.offset !== upload.size) {
+      return { state: 'wanted' as const, resumePath: upload && `${UPLOAD_PATH}/${name}` };
+    }
+    await inTurn(async () => store(companyId, file, await unfinished.read(name))).catch(async (error) => {
+      if (error instanceof Refusal) await unfinished.remove(name);
+      throw error;
+    });
+    await unfinished.remove(name);
+    return { state: 'stored' as const };
+  });
+}

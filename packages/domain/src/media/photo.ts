@@ -1,0 +1,46 @@
+import { type Actor, entity, field, initially, isAdmin, optional, type Row } from '@trades/kernel';
+import * as z from 'zod';
+import { PHOTO } from './kinds';
+
+export const INKS = ['red', 'yellow', 'blue', 'white'] as const;
+export const STROKES_MAX = 100;
+
+const SIDE_MAX = 10_000;
+const coordinate = z.int().min(0).max(SIDE_MAX);
+
+/** A line drawn over a photo, in the photo's pixels. */
+const stroke = z.object({
+  ink: z.enum(INKS),
+  points: z
+    .array(z.tuple([coordinate, coordinate]))
+    .min(1)
+    .max(500),
+});
+
+export const isAuthorOrAdmin = (actor: Actor, row: { authorId: string }): boolean =>
+  isAdmin(actor) || row.authorId === actor.userId;
+
+export const photo = entity('photos', {
+  fields: {
+    projectId: field.ref('projects', 'archive'),
+    reportId: optional(field.ref('reports', 'clear')),
+    authorId: field.ref('users', 'archive'),
+    file: field.file(PHOTO),
+    width: field.int(1, SIDE_MAX),
+    height: field.int(1, SIDE_MAX),
+    takenAt: field.instant(),
+    caption: field.text(500),
+    /** Shown on top of the file, which stays as it was taken. */
+    strokes: initially([], field.json(z.array(stroke).max(STROKES_MAX))),
+  },
+  workerSees: { granted: 'projectId' },
+  edit: {
+    fields: ['reportId', 'caption', 'strokes'],
+    createWith: ['projectId', 'authorId', 'file', 'width', 'height', 'takenAt'],
+    deletable: true,
+    evidence: true,
+    allow: isAuthorOrAdmin,
+  },
+});
+
+export type Photo = Row<typeof photo>;
