@@ -7,3 +7,4 @@ export const moveFocusByArrows: typeof Web.moveFocusByArrows = () => {};
 export const useFocusKey: typeof Web.useFocusKey = () => {};
 export const asksForNewTab: typeof Web.asksForNewTab = () => false;
 export const keepInView: typeof Web.keepInView = () => {};
+export const selectText: typeof Web.selectText = () => {};

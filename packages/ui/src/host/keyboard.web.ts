@@ -39,3 +39,8 @@ export const asksForNewTab = ({ nativeEvent: click }: GestureResponderEvent): bo
 export function keepInView(row: unknown): void {
   if (row instanceof HTMLElement) row.scrollIntoView({ block: 'nearest' });
 }
+
+/** At once: `selectTextOnFocus` waits for a timer, and would select the first key of a fast typist. */
+export function selectText(box: unknown): void {
+  if (box instanceof HTMLInputElement) box.select();
+}

@@ -5,6 +5,7 @@ import { Icon } from '../content/icon';
 import type { IconName } from '../content/icons';
 import { Text } from '../content/text';
 import { useHost } from '../host/host';
+import { selectText } from '../host/keyboard';
 import { makeStyles, useTheme } from '../theme/theme';
 import { Field, type FieldProps, type Focusable, useBoxStyle } from './field';
 
@@ -42,7 +43,17 @@ export function TextField(props: TextFieldProps) {
   const box = useBoxStyle(props, focused);
   const verbatim = password || native.inputMode === 'email' || native.inputMode === 'url';
 
-  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus() {
+        input.current?.focus();
+        // As after Tab: a figure is replaced rather than added to.
+        if (figures) selectText(input.current);
+      },
+    }),
+    [figures],
+  );
 
   return (
     <Field label={label} hint={hint} error={error} hideLabel={hideLabel} cell={cell}>
