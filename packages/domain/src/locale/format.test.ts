@@ -15,6 +15,14 @@ test('numbers follow the language and the country', () => {
   expect(german.editable('1200.5', 2)).toBe('1200,50');
 });
 
+test('money has the same decimal mark as the quantity beside it', () => {
+  const mixed = createFormats({ language: 'en', country: 'DE', currency: 'EUR', timeZone: 'Europe/Berlin' });
+  expect([mixed.money('-1234.5'), mixed.quantity('1234.5')]).toEqual([
+    expect.stringMatching(/^-\D*1\.234,50/),
+    '1.234,5',
+  ]);
+});
+
 test('a number that no float can hold is printed exactly', () => {
   expect(british.amount('999999999999999999.99')).toBe('999,999,999,999,999,999.99');
   expect(british.price('123456789012.123457')).toBe('123,456,789,012.123457');

@@ -60,8 +60,8 @@ export function createFormats({ language, country, currency, timeZone }: Place) 
 
   return {
     locale,
-    /** `1.234,50 €` */
-    money: (value: string) => inCurrency(value, 2),
+    /** `1.234,50 €`, with the marks of any other number: for English in Germany, Intl would swap them. */
+    money: (value: string) => inCurrency(value, 2).replace(/\d.*\d/, plain(Big(value).abs().toFixed(), 2)),
     /** Money without its currency, for columns: `1.234,50` */
     amount: (value: string) => plain(value, 2),
     /** A unit price, which keeps decimals beyond the cent: `0,4175` */
