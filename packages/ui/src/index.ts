@@ -28,6 +28,7 @@ export type { Column } from './lists/columns';
 export { List } from './lists/list';
 export { ListRow } from './lists/list-row';
 export { Table } from './lists/table';
+export { WhenNear } from './lists/when-near';
 export { ConfirmDialog, Dialog, type DialogProps } from './overlays/dialog';
 export { Menu, type MenuItem } from './overlays/menu';
 export { useToast } from './overlays/toast';

@@ -19,6 +19,8 @@ export interface Option<Value> {
   label: string;
   /** A second line, which is searched too. */
   detail?: string;
+  /** Stands for the label in a table's cell. */
+  short?: string;
 }
 
 interface OptionListProps<Value> {

@@ -57,7 +57,7 @@ export function Select<Value>({ ref, options, value, onChange, placeholder, crea
             {...described}
           >
             <Text color={chosen ? 'text' : 'secondary'} numberOfLines={1} style={styles.value}>
-              {chosen?.label ?? placeholder ?? word('choose')}
+              {(field.cell && chosen?.short) || (chosen?.label ?? placeholder ?? word('choose'))}
             </Text>
             <Icon name="chevronDown" small />
           </Touchable>

@@ -1,0 +1,3 @@
+import type * as Web from './when-near.web';
+
+export const WhenNear: typeof Web.WhenNear = ({ children }) => <>{children}</>;
