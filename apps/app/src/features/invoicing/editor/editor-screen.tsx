@@ -37,7 +37,8 @@ import { SendDialog } from './send-dialog';
 import { texts } from './texts';
 import { type Editing, useEditing } from './use-editing';
 
-const BOTH_WIDTH_MIN = 1360;
+const GRID_WIDTH_MIN = 920;
+const BOTH_WIDTH_MIN = 1400;
 
 export function EditorScreen({ stored, edits, notices }: { stored: Draft; edits: Edits; notices: ReactNode }) {
   const t = useTexts(texts);
@@ -135,14 +136,14 @@ function Items({ editing }: { editing: Editing }) {
   const { snapshot, actions } = editing;
   const t = useTexts(texts);
   const styles = useStyles();
-  const { isOffice } = useTheme();
+  const fitsGrid = useWindowDimensions().width >= GRID_WIDTH_MIN;
   const { language } = useLanguage();
   const sums = sumsOf({ ...snapshot, language }, { words: WORDS[language], formats: useFormat() });
   const [addsHours, setAddsHours] = useState(false);
   return (
     <Stack gap={3}>
-      <Section title={t('lines')} hint={isOffice ? t('keys') : undefined} flush>
-        {isOffice ? <LineGrid editing={editing} /> : <LineList editing={editing} />}
+      <Section title={t('lines')} hint={fitsGrid ? t('keys') : undefined} flush>
+        {fitsGrid ? <LineGrid editing={editing} /> : <LineList editing={editing} />}
       </Section>
       <Inline wrap>
         <Button label={t('addLine')} icon="add" onPress={actions.add} style={styles.adder} />

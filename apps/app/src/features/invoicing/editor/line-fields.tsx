@@ -60,7 +60,11 @@ export function useLineFields({ line, taxDate, edits, typed }: LineProps) {
     tax: {
       label: labels.tax,
       value: taxKey(line),
-      options: [...taxes].map(([value, tax]) => ({ value, label: taxLabel(company, tax, language, format) })),
+      options: [...taxes].map(([value, tax]) => ({
+        value,
+        label: taxLabel(company, tax, language, format),
+        short: tax.taxCategory === 'AE' ? 'RC' : format.percent(tax.taxPercent),
+      })),
       onChange: (key: string) => edits.pick(line.id, taxes.get(key) ?? own),
     },
   };

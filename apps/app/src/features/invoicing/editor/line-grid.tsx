@@ -1,7 +1,7 @@
 import { isBlank } from '@trades/domain/invoicing/line';
 import { hasPrice } from '@trades/domain/invoicing/totals';
 import { WORDS } from '@trades/domain/invoicing/words';
-import { makeStyles, Select, space, Text } from '@trades/ui';
+import { makeStyles, Select, space, Text, useTheme, WhenNear } from '@trades/ui';
 import { memo, type ReactNode } from 'react';
 import { type TextInputKeyPressEvent, View } from 'react-native';
 import { DecimalField } from '../../../platform/forms';
@@ -13,6 +13,7 @@ import type { Editing } from './use-editing';
 import { useFocusAt } from './use-focus-at';
 
 const COLUMNS = ['position', 'description', 'quantity', 'unit', 'price', 'tax', 'total'] as const;
+const FIRST_ROWS = 20;
 const FIGURES: readonly string[] = ['quantity', 'price', 'total'];
 
 export function LineGrid({ editing }: { editing: Editing }) {
@@ -36,14 +37,22 @@ export function LineGrid({ editing }: { editing: Editing }) {
         ))}
         <View style={styles.menu} />
       </View>
-      {linePropsOf(editing).map((props) => (
-        <GridRow key={props.line.id} {...props} />
+      {linePropsOf(editing).map((props, index) => (
+        <LazyRow key={props.line.id} isEarly={index < FIRST_ROWS} {...props} />
       ))}
     </View>
   );
 }
 
-const GridRow = memo(function GridRow(props: LineProps) {
+const LazyRow = memo(function LazyRow({ isEarly, ...props }: LineProps & { isEarly: boolean }) {
+  return (
+    <WhenNear estimatedHeight={useTheme().size.row + 1} atOnce={isEarly || props.spot !== undefined}>
+      <GridRow {...props} />
+    </WhenNear>
+  );
+});
+
+function GridRow(props: LineProps) {
   const { line, position, total, actions, spot } = props;
   const t = useTexts(texts);
   const styles = useStyles();
@@ -104,7 +113,7 @@ const GridRow = memo(function GridRow(props: LineProps) {
       </View>
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ color, size }) => ({
   row: { flexDirection: 'row', paddingVertical: space(0.5), borderBottomWidth: 1, borderColor: color.line },

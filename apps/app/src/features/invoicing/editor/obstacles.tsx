@@ -2,11 +2,14 @@ import { document } from '@trades/domain/invoicing/document';
 import type { Draft } from '@trades/domain/invoicing/draft';
 import { gapsIn, gapText } from '@trades/domain/invoicing/gaps';
 import { documentLine } from '@trades/domain/invoicing/line';
+import { present } from '@trades/domain/invoicing/print/voice';
 import { Button, Icon, Inline, Section, Stack, Text } from '@trades/ui';
 import { useState } from 'react';
 import { useLanguage, useTexts } from '../../../platform/language';
 import { tabOf } from '../../company/tabs';
 import { CustomerDialog } from '../../customers/customer-dialog';
+import { listKindOf } from '../paths';
+import { texts as sharedTexts } from '../texts';
 import { texts } from './texts';
 import type { Editing, Spot } from './use-editing';
 import { useEditError } from './use-edits';
@@ -23,11 +26,19 @@ export function useObstacles(draft: Draft, { typed, snapshot }: Editing): Obstac
   const { language } = useLanguage();
   const errorOf = useEditError();
   const positions = new Map(snapshot.lines.map(({ id, position }) => [id, position]));
+  const labels: Record<string, string> = {
+    title: useTexts(sharedTexts)('title'),
+    intro: t('intro'),
+    notes: t('notes'),
+    supplyFrom: t('supplyFrom'),
+    supplyTo: t('supplyTo'),
+    termDays: t(`term.${listKindOf(snapshot.kind)}`),
+  };
 
   const invalid = typed.flatMap((edit) => {
     const entity = edit.rowId === draft.document.id ? document : positions.has(edit.rowId) && documentLine;
     const text = entity && errorOf(entity, edit);
-    return text ? [{ rowId: edit.rowId, field: edit.field, text }] : [];
+    return text ? [{ rowId: edit.rowId, field: edit.field, text: present(labels[edit.field], text).join(': ') }] : [];
   });
   const missing = gapsIn(draft, { byMail: false })
     .map(({ code, line }) => {

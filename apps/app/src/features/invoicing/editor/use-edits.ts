@@ -3,6 +3,7 @@ import { refusal } from '@trades/sync/protocol';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { describeIssue } from '../../../platform/forms/describe-issue';
 import { useDraft } from '../../../platform/forms/drafts';
+import { isDecimal } from '../../../platform/forms/spelled-fields';
 import { texts as formTexts } from '../../../platform/forms/texts';
 import { useExplain, useTexts } from '../../../platform/language';
 import { useDevice } from '../../../platform/session/device-context';
@@ -28,6 +29,8 @@ export function useEditError() {
   const explain = useExplain();
   return (entity: Entity, { field, value, failure }: Edit): string | undefined => {
     if (!failure) return undefined;
+    const isNumber = ['decimal', 'int'].includes(entity.fields[field]?.storage ?? '');
+    if (isNumber && typeof value === 'string' && !isDecimal(value)) return t('numberAdvice');
     const checked = entity.fields[field]?.schema.safeParse(value, { error: (issue) => describeIssue(issue, t) });
     const message = checked?.error?.issues[0]?.message;
     if (message) return message.startsWith('input.') ? explain({ reason: message, details: {} }) : message;

@@ -92,6 +92,7 @@ export function IssuedScreen({ draft, notices }: { draft: Draft; notices: ReactN
       {notices}
       {!issued && <Waiting byMail={history.deliveries.length > 0} />}
       <Facts
+        figures={!isOffice}
         facts={[
           { label: shared('state'), value: <DocumentStatus state={state} /> },
           { label: shared('total'), value: format.money(snapshot.totals.gross), strong: !balance },
@@ -102,6 +103,10 @@ export function IssuedScreen({ draft, notices }: { draft: Draft; notices: ReactN
           },
           { label: shared('date'), value: issued && format.date(row.issueDate) },
           { label: shared(`due.${listKindOf(row.kind)}`), value: issued && format.date(row.dueDate) },
+        ]}
+      />
+      <Facts
+        facts={[
           { label: shared('customer'), value: <Link label={customer.name} href={`/customers/${customer.id}`} /> },
           {
             label: shared('project'),

@@ -5,6 +5,7 @@ import { documentLine, inOrder } from '@trades/domain/invoicing/line';
 import { settlement } from '@trades/domain/invoicing/settlement';
 import { balanceOf, stateOf } from '@trades/domain/invoicing/state';
 import { computeTotals } from '@trades/domain/invoicing/totals';
+import { project } from '@trades/domain/projects/project';
 import type { Query } from '@trades/sync/device';
 import { useRead } from '../../../platform/database/hooks';
 import type { Store } from '../../../platform/database/store';
@@ -14,6 +15,7 @@ const LISTED = [
   'kind',
   'status',
   'customerId',
+  'projectId',
   'title',
   'discountPercent',
   'number',
@@ -39,19 +41,22 @@ async function readSummaries(store: Store, where: Where, today: string) {
   const documents = await store.pick(document, LISTED, where);
   const documentId = among(documents.map(({ id }) => id));
   const draftIds = documents.filter(({ gross }) => gross === null).map(({ id }) => id);
-  const [customers, settlementsOf, deliveriesOf, linesOf] = await Promise.all([
+  const [customers, projects, settlementsOf, deliveriesOf, linesOf] = await Promise.all([
     store.pick(customer, ['name'], { id: among(documents.map(({ customerId }) => customerId)) }),
+    store.pick(project, ['title'], { id: among(documents.flatMap(({ projectId }) => projectId ?? [])) }),
     store.pick(settlement, ['documentId', 'amount'], { documentId }).then(byDocument),
     store.pick(delivery, ['documentId', 'state', 'requestedAt', 'cause'], { documentId }).then(byDocument),
     store.select(documentLine, { where: { documentId: { in: draftIds } } }).then(byDocument),
   ]);
   const names = new Map(customers.map(({ id, name }) => [id, name]));
+  const projectTitles = new Map<string | null, string>(projects.map(({ id, title }) => [id, title]));
   return documents
     .map((row) => {
       const history = { settlements: settlementsOf(row.id), deliveries: deliveriesOf(row.id) };
       const { gross } = row;
       return {
         ...row,
+        title: row.title || (projectTitles.get(row.projectId) ?? ''),
         customerName: names.get(row.customerId) ?? '',
         state: stateOf(row, history, today),
         delivery: latestDelivery(history.deliveries),
@@ -66,7 +71,9 @@ async function readSummaries(store: Store, where: Where, today: string) {
 /** What a list shows of the matching documents, drafts first and then the newest. It reads no snapshot. */
 export function useSummaries(where: Where): Summary[] | undefined {
   const today = useToday();
-  return useRead([document, customer, settlement, delivery, documentLine], ['summaries', where, today], (store) =>
-    readSummaries(store, where, today),
+  return useRead(
+    [document, customer, project, settlement, delivery, documentLine],
+    ['summaries', where, today],
+    (store) => readSummaries(store, where, today),
   );
 }

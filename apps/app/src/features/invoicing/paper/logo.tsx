@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { Image, type ImageStyle } from 'react-native';
 import { useCompany } from '../../../platform/session/device-context';
 import { useLogoLink } from '../../company/use-logo-link';
@@ -6,5 +7,15 @@ import { useLogoLink } from '../../company/use-logo-link';
 export function Logo({ hash, style }: { hash: string; style: ImageStyle }) {
   const { logoHash } = useCompany();
   const uri = useLogoLink().data;
-  return uri && hash === logoHash ? <Image aria-hidden source={{ uri }} resizeMode="contain" style={style} /> : null;
+  const [aspectRatio, setAspectRatio] = useState<number>();
+  useEffect(() => {
+    if (uri)
+      Image.getSize(
+        uri,
+        (width, height) => setAspectRatio(width / height),
+        () => setAspectRatio(undefined),
+      );
+  }, [uri]);
+  if (!aspectRatio || hash !== logoHash) return null;
+  return <Image aria-hidden source={{ uri }} resizeMode="contain" style={[style, { aspectRatio }]} />;
 }

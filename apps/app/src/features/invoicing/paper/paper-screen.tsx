@@ -1,9 +1,12 @@
 import type { Snapshot } from '@trades/domain/invoicing/snapshot';
 import { makeStyles, Screen, Scroller, space, useTheme } from '@trades/ui';
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { listPath } from '../paths';
 import { Paper } from './paper';
+
+// Wording every line of a long document on each key would hold the typing up.
+const REDRAW_AFTER_PAUSE_MS = 300;
 
 interface PaperScreenProps {
   title: string;
@@ -20,8 +23,11 @@ interface PaperScreenProps {
 export function PaperScreen({ snapshot, shows, paperShare, children, ...screen }: PaperScreenProps) {
   const styles = useStyles();
   const { isOffice } = useTheme();
-  // Typing does not wait for the paper.
-  const settled = useDeferredValue(snapshot);
+  const [settled, setSettled] = useState(snapshot);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(snapshot), REDRAW_AFTER_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [snapshot]);
   const fields = shows !== 'paper' && children;
   const paper = shows !== 'fields' && <Paper snapshot={settled} />;
   return (

@@ -1,10 +1,12 @@
 import type { Printable } from '@trades/domain/invoicing/print/printable';
 import type { PrintedRow } from '@trades/domain/invoicing/print/rows';
 import { present } from '@trades/domain/invoicing/print/voice';
-import { useTheme } from '@trades/ui';
+import { useTheme, WhenNear } from '@trades/ui';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import type { Sheet } from './sheet';
+
+const FIRST_ROWS = 30;
 
 export function PaperTable({ printable: { columns, rows, sums }, sheet }: { printable: Printable; sheet: Sheet }) {
   const { isOffice } = useTheme();
@@ -19,8 +21,14 @@ export function PaperTable({ printable: { columns, rows, sums }, sheet }: { prin
           </Text>
         ))}
       </View>
-      {rows.map(({ id, carried: _carried, details, ...cells }) => (
-        <PaperRow key={id} {...cells} details={details.join('\n')} showsTax={showsTax} sheet={sheet} />
+      {rows.map(({ id, carried: _carried, details, ...cells }, index) => (
+        <WhenNear
+          key={id}
+          estimatedHeight={sheet.body.lineHeight + 2 * sheet.row.paddingVertical}
+          atOnce={index < FIRST_ROWS}
+        >
+          <PaperRow {...cells} details={details.join('\n')} showsTax={showsTax} sheet={sheet} />
+        </WhenNear>
       ))}
       <View style={sheet.sums}>
         {sums.map(({ label, value, strong }) => (

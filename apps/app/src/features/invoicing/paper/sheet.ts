@@ -25,7 +25,7 @@ export function useSheet(scale: number) {
           : { padding: pt(12) }),
       },
       band: { flexDirection: 'row', alignItems: 'center', gap: pt(14), minHeight: pt(isOffice ? 62 : 30) },
-      logo: { width: '38%', height: pt(isOffice ? 62 : 36) },
+      logo: { maxWidth: '38%', height: pt(isOffice ? 62 : 36) },
       parties: isOffice
         ? { flexDirection: 'row', gap: pt(56), minHeight: pt(148), paddingTop: pt(23) }
         : { gap: pt(12) },
