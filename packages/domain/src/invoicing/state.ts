@@ -32,11 +32,11 @@ export const balanceOf = ({ gross }: { gross: string }, settlements: History['se
 
 /** `today` is the date in the company's zone. `sent` is `open` once a mail server has taken the document. */
 export function stateOf(
-  { kind, status, dueDate, gross }: Pick<Document, 'kind' | 'status' | 'dueDate' | 'gross'>,
+  { kind, status, number, dueDate, gross }: Pick<Document, 'kind' | 'status' | 'number' | 'dueDate' | 'gross'>,
   { settlements, deliveries }: History,
   today: string,
 ): DocumentState {
-  if (dueDate === null || gross === null) return status === 'draft' ? 'draft' : 'waiting';
+  if (number === null || dueDate === null || gross === null) return status === 'draft' ? 'draft' : 'waiting';
   if (status === 'accepted' || status === 'declined') return status;
 
   const isLate = today > dueDate;
