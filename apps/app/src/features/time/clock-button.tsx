@@ -9,7 +9,7 @@ import { texts } from './texts';
 import { useClock } from './use-clock';
 import { useNextProject } from './use-next-project';
 
-// The button turns into its opposite, so the second half of a double tap would undo the first.
+// The second half of a double tap would land on the button's opposite, or on a dialog that has opened over it.
 const REST_MS = 600;
 
 /** Clocks in or out in one tap. With `projectId`, it clocks in on that project, and out only of that project. */
@@ -31,15 +31,14 @@ export function ClockButton({ projectId }: { projectId?: string }) {
   async function stop(entry: TimeEntry) {
     const worked = workedMinutes({ ...entry, endedAt: device.now() }) > 0;
     setQuestion(worked ? undefined : { entryId: entry.id, Dialog: NothingWorkedDialog });
-    if (worked) setResting(await clockOut(entry));
+    if (worked) await clockOut(entry);
   }
 
   async function press() {
-    if (stops) return stop(running);
-    if (running) return setQuestion({ entryId: running.id, Dialog: AlreadyRunningDialog });
-    if (!(await clockIn(next.id))) return;
+    if (stops) await stop(running);
+    else if (running) setQuestion({ entryId: running.id, Dialog: AlreadyRunningDialog });
+    else if (await clockIn(next.id)) next.forgetChoice();
     setResting(true);
-    next.forgetChoice();
   }
 
   return (
@@ -52,7 +51,12 @@ export function ClockButton({ projectId }: { projectId?: string }) {
         onPress={press}
       />
       {running && question?.entryId === running.id && (
-        <question.Dialog entry={running} onClockOut={() => stop(running)} onClose={() => setQuestion(undefined)} />
+        <question.Dialog
+          entry={running}
+          disabled={resting}
+          onClockOut={() => stop(running).then(() => setResting(true))}
+          onClose={() => setQuestion(undefined)}
+        />
       )}
     </>
   );

@@ -11,17 +11,19 @@ import { useProjectTitles } from './words';
 
 interface ClockDialogProps {
   entry: TimeEntry;
+  /** Holds back the buttons that end the entry. */
+  disabled: boolean;
   onClockOut(): unknown;
   onClose(): void;
 }
 
-export function AlreadyRunningDialog({ entry, onClockOut, onClose }: ClockDialogProps) {
+export function AlreadyRunningDialog({ entry, disabled, onClockOut, onClose }: ClockDialogProps) {
   const t = useTexts(texts);
   const titleOf = useProjectTitles([entry]);
   const actions = (
     <>
       <Button label={t('keepRunning')} onPress={onClose} />
-      <Button label={t('clockOut')} icon="stop" variant="primary" onPress={onClockOut} />
+      <Button label={t('clockOut')} icon="stop" variant="primary" disabled={disabled} onPress={onClockOut} />
     </>
   );
   return (
@@ -33,7 +35,7 @@ export function AlreadyRunningDialog({ entry, onClockOut, onClose }: ClockDialog
   );
 }
 
-export function NothingWorkedDialog({ entry, onClockOut, onClose }: ClockDialogProps) {
+export function NothingWorkedDialog({ entry, disabled, onClockOut, onClose }: ClockDialogProps) {
   const t = useTexts(texts);
   const format = useFormat();
   const { discard } = useClock();
@@ -41,9 +43,9 @@ export function NothingWorkedDialog({ entry, onClockOut, onClose }: ClockDialogP
   const timeHasPassed = minutes + entry.breakMinutes > 0;
   const actions = (
     <>
-      <Button label={t('discardStart')} variant="danger" onPress={() => discard(entry)} />
+      <Button label={t('discardStart')} variant="danger" disabled={disabled} onPress={() => discard(entry)} />
       {minutes > 0 ? (
-        <Button label={t('clockOut')} icon="stop" variant="primary" onPress={onClockOut} />
+        <Button label={t('clockOut')} icon="stop" variant="primary" disabled={disabled} onPress={onClockOut} />
       ) : (
         <Button label={t('keepRunning')} variant="primary" onPress={onClose} />
       )}

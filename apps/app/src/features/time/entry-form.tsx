@@ -6,6 +6,7 @@ import { field, refuse } from '@trades/kernel';
 import { Columns, Facts, Notice, useTheme, useToast } from '@trades/ui';
 import { type ReactNode, useState } from 'react';
 import {
+  type Fix,
   FormDate,
   FormDialog,
   FormInteger,
@@ -32,11 +33,12 @@ interface EntryFormProps {
   entry?: TimeEntry;
   /** What added hours start from. */
   suggested?: { date: string; projectId: string | null };
+  fix?: Fix;
   onClose(): void;
   children?: ReactNode;
 }
 
-export function EntryForm({ title, entry, suggested, onClose, children }: EntryFormProps) {
+export function EntryForm({ title, entry, suggested, fix, onClose, children }: EntryFormProps) {
   const t = useTexts(texts);
   const format = useFormat();
   const device = useDevice();
@@ -52,6 +54,7 @@ export function EntryForm({ title, entry, suggested, onClose, children }: EntryF
     schema: typedEntry,
     values: { ...times, projectId, breakMinutes, note, ...suggested },
     draft: `time/${entry?.id ?? 'new'}`,
+    fix,
     async onSubmit({ date, start, end, ...details }, changed) {
       if (end === null && !runs) refuse('time.endMissing', { fields: ['end'] });
       if (status === 'rejected' && Object.keys(changed).length === 0) refuse('time.unchanged');

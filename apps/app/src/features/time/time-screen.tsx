@@ -5,6 +5,7 @@ import { totalMinutes, workedMinutes } from '@trades/domain/time/shift';
 import { type TimeEntry, timeEntry } from '@trades/domain/time/time-entry';
 import { Button, Divider, Facts, ListRow, Screen, Stack, useTheme } from '@trades/ui';
 import { useRows } from '../../platform/database/hooks';
+import { useFix } from '../../platform/forms';
 import { useFormat, useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useActor, useCompany } from '../../platform/session/device-context';
@@ -13,6 +14,7 @@ import { ClockCard } from './clock-card';
 import { EntryDialog } from './entry-dialog';
 import { EntryForm } from './entry-form';
 import { EntryStatus } from './entry-status';
+import { FixDialog } from './fix-dialog';
 import { NoHours } from './no-hours';
 import { texts } from './texts';
 import { useNextProject } from './use-next-project';
@@ -26,6 +28,7 @@ export function TimeScreen() {
   const { isOffice } = useTheme();
   const { userId } = useActor();
   const week = useWeek();
+  const fix = useFix();
   const [openId, open] = useUrlState('entry', '');
   const entries = useRows(timeEntry, { where: { userId, startedAt: week.span }, orderBy: { startedAt: 'desc' } });
   const suggested = { date: week.monday === week.present ? week.today : week.monday, projectId: useNextProject().id };
@@ -44,6 +47,7 @@ export function TimeScreen() {
       <Days entries={entries ?? []} onOpen={open} />
       {openId === NEW && <EntryForm title={t('addEntry')} suggested={suggested} onClose={close} />}
       {openId !== NEW && openId !== '' && <EntryDialog id={openId} onClose={close} />}
+      {fix && <FixDialog key={fix.operation.id} fix={fix} />}
     </Screen>
   );
 }

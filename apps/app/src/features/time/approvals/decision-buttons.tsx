@@ -1,6 +1,6 @@
 import { awaitsDecision, canReopen } from '@trades/domain/time/decide';
 import type { TimeEntry } from '@trades/domain/time/time-entry';
-import { Button, Columns, Inline, Stack, useTheme } from '@trades/ui';
+import { Button, Columns, type IconName, Stack, useTheme } from '@trades/ui';
 import { useTexts } from '../../../platform/language';
 import type { LinesProps } from './lines';
 import { texts } from './texts';
@@ -11,18 +11,19 @@ export function DecisionButtons({ entry, onReject }: { entry: TimeEntry } & Pick
   const t = useTexts(texts);
   const { isOffice } = useTheme();
   const { approve, reopen } = useDecisions();
-  const look = { iconOnly: isOffice, skipTab: isOffice };
   const waits = awaitsDecision(entry);
   if (!waits && !canReopen(entry)) return null;
-  const Pair = isOffice ? Inline : Columns;
+  const look = (icon: IconName) => isOffice && { icon, iconOnly: true, skipTab: true };
   return (
-    <Pair {...(isOffice ? { gap: 0 } : { gap: 2, always: true })}>
-      {waits ? (
-        <Button label={t('reject')} icon="rejected" {...look} onPress={() => onReject([entry])} />
-      ) : (
-        <Button label={t('reopen')} icon="undo" {...look} onPress={() => reopen([entry])} />
-      )}
-      {waits ? <Button label={t('approve')} icon="check" {...look} onPress={() => approve([entry])} /> : <Stack />}
-    </Pair>
+    <Stack grow={isOffice}>
+      <Columns always gap={isOffice ? 0 : 2}>
+        {waits ? (
+          <Button label={t('reject')} {...look('rejected')} onPress={() => onReject([entry])} />
+        ) : (
+          <Button label={t('reopen')} {...look('undo')} onPress={() => reopen([entry])} />
+        )}
+        {waits ? <Button label={t('approve')} {...look('check')} onPress={() => approve([entry])} /> : <Stack />}
+      </Columns>
+    </Stack>
   );
 }
