@@ -1,0 +1,36 @@
+import { timeEntry } from '@trades/domain/time/time-entry';
+import { afterAll, expect, test } from 'vitest';
+import { allSent } from '../support/browser';
+import { openPhoneAt, press } from '../support/clock';
+import { startTestServer } from '../support/server';
+import { addWorker, setUpFirm } from '../support/server-builders';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+test('clocking out after 2 hours with a break of 30 minutes submits 90 minutes', async () => {
+  const admin = await setUpFirm(server);
+  const worker = await addWorker(server, admin);
+  const { page } = await openPhoneAt(server, worker, '2026-03-02T07:00:00+01:00');
+  await page.getByText('No hours in this week').waitFor();
+
+  await press(page, 'Clock in');
+  await page.getByText('Clocked in since 07:00').waitFor();
+  await page.clock.setFixedTime('2026-03-02T09:00:00+01:00');
+  await page.getByRole('radio', { name: '30' }).click();
+  await page.getByText('1:30 h after the break').waitFor();
+  await press(page, 'Clock out');
+
+  await page.getByText('Saved 1:30 h: 07:00–09:00 · 30 min break').waitFor();
+  await page.getByRole('button', { name: /07:00–09:00.*1:30\sh.*Submitted/ }).waitFor();
+  await allSent(page);
+  expect(await admin.rows(timeEntry)).toMatchObject([
+    {
+      userId: worker.userId,
+      status: 'submitted',
+      startedAt: '2026-03-02T06:00:00.000Z',
+      endedAt: '2026-03-02T08:00:00.000Z',
+      breakMinutes: 30,
+    },
+  ]);
+});
