@@ -40,6 +40,7 @@ export function Refused({ draft: { document, lines } }: { draft: Draft }) {
           tone="problem"
           title={t(document.status === 'draft' ? 'notIssued' : 'refused')}
           text={explain(issue.refusal)}
+          reveal
           action={<Button label={t('dismiss')} onPress={() => act(() => device.discard(issue.id))} />}
         />
       )}

@@ -10,6 +10,7 @@ import { Button, Dialog, Facts, type Focusable, Notice, TextField } from '@trade
 import { useRef, useState } from 'react';
 import { openFile } from '../../../platform/browser/files';
 import { DateField, useAction } from '../../../platform/forms';
+import { useDraft } from '../../../platform/forms/drafts';
 import { useExplain, useFormat, useLanguage, useTexts } from '../../../platform/language';
 import { useDevice, useSyncState } from '../../../platform/session/device-context';
 import { NoMail } from '../no-mail';
@@ -42,11 +43,17 @@ export function SendDialog({ editing, onClose }: { editing: Editing; onClose(): 
   const obstacles = useObstacles(draft, editing);
   // The field stays once it has been filled in.
   const [asksDate] = useState(obstacles.some(({ field }) => field === 'supplyFrom'));
-  const [typedEmail, setTypedEmail] = useState('');
+  const keptEmail = useDraft(`email/${draft.customer.id}`);
+  const [typedEmail, setTypedEmail] = useState(() => String(keptEmail.read().email ?? ''));
   const [tried, setTried] = useState<Channel>();
   const emailBox = useRef<Focusable>(null);
   const email = draft.customer.email ?? emailAddress.safeParse(typedEmail).data ?? null;
   const listed = obstacles.filter(({ field }) => !(asksDate && field === 'supplyFrom'));
+
+  function typeEmail(text: string) {
+    setTypedEmail(text);
+    keptEmail.write({ email: text });
+  }
 
   async function issue(channel: Channel) {
     // Of what is on screen: if anything of it is not stored as it stands there, issuing refuses.
@@ -58,6 +65,8 @@ export function SendDialog({ editing, onClose }: { editing: Editing; onClose(): 
     if (!draft.customer.email) await device.patch(customer, draft.customer.id, { email });
     for (const earlier of refusedIssues(outbox, id)) await device.discard(earlier.id);
     await device.run(issueDocument, { id, contentHash, deliveryId: channel === 'mail' ? device.newId() : null });
+    keptEmail.write({});
+    onClose();
   }
 
   function confirm(channel: Channel) {
@@ -108,7 +117,7 @@ export function SendDialog({ editing, onClose }: { editing: Editing; onClose(): 
           inputMode="email"
           value={typedEmail}
           error={(tried && !email && emailFault) || undefined}
-          onChange={setTypedEmail}
+          onChange={typeEmail}
         />
       )}
       {asksDate && (
