@@ -19,8 +19,9 @@ async function openFace(file: string, keepFeatures: string[] = []): Promise<Face
   const whole = await readFile(createRequire(import.meta.url).resolve(file));
   const offered = (create(whole) as Font).characterSet.map((codePoint) => String.fromCodePoint(codePoint));
   const wanted = offered.filter((character) => !RIGHT_TO_LEFT.test(character)).join('');
-  // Applying a font's ligatures and other features takes over half of a document's time.
-  const font = create(await subsetFont(whole, wanted, { keepFeatures, noHinting: true })) as Font;
+  // Applying a font's ligatures and other features takes over half of a document's time, and even empty tables cost.
+  const dropTables = keepFeatures.length === 0 ? ['GSUB', 'GPOS'] : [];
+  const font = create(await subsetFont(whole, wanted, { keepFeatures, dropTables, noHinting: true })) as Font;
 
   const widths = new Map<string, number>();
   for (const codePoint of font.characterSet) {
