@@ -26,8 +26,8 @@ export async function freePort() {
   return port;
 }
 
-/** A throwaway PostgreSQL on loopback. */
-export async function startCluster() {
+/** A throwaway PostgreSQL on loopback. Only a `durable` one waits for the disk. */
+export async function startCluster({ durable = false } = {}) {
   const binaries = findPostgresBinaries();
   if (!binaries) throw new Error('Install PostgreSQL: `apt-get install postgresql` or `brew install postgresql@17`.');
   const folder = mkdtempSync(join(tmpdir(), 'trades-postgres-'));
@@ -44,7 +44,7 @@ export async function startCluster() {
   const access = ['-U', 'postgres', '-A', 'password', '--pwfile=password'];
   execFileSync(join(binaries, 'initdb'), ['-D', 'data', '-E', 'UTF8', '--no-locale', '--no-sync', ...access], options);
   const port = await freePort();
-  const flags = ['-D', 'data', '-F', '-h', '127.0.0.1', '-p', String(port), '-k', '', '-N', '300'];
+  const flags = ['-D', 'data', `--fsync=${durable}`, '-h', '127.0.0.1', '-p', String(port), '-k', '', '-N', '300'];
   const postgres = spawn(join(binaries, 'postgres'), flags, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
   const exited = once(postgres, 'exit');
   await new Promise((resolve, reject) => {
