@@ -106,7 +106,9 @@ export function ApprovalsScreen() {
         </>
       )}
       {openId !== '' && <EntryDialog id={openId} onClose={() => open('')} />}
-      {rejecting && <RejectDialog entries={rejecting} onClose={() => setRejecting(undefined)} />}
+      {rejecting && (
+        <RejectDialog entries={rejecting} onRejected={() => select(NONE)} onClose={() => setRejecting(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -10,7 +10,13 @@ import { useDecisions } from './use-decisions';
 
 const reasonOnly = rejectTime.input.pick({ reason: true });
 
-export function RejectDialog({ entries, onClose }: { entries: TimeEntry[]; onClose(): void }) {
+interface RejectDialogProps {
+  entries: TimeEntry[];
+  onRejected(): void;
+  onClose(): void;
+}
+
+export function RejectDialog({ entries, onRejected, onClose }: RejectDialogProps) {
   const t = useTexts(texts);
   const words = useShiftWords();
   const names = useUserNames();
@@ -21,7 +27,9 @@ export function RejectDialog({ entries, onClose }: { entries: TimeEntry[]; onClo
     values: { reason: '' },
     draft: `rejection/${only?.id ?? 'several'}`,
     async onSubmit({ reason }) {
-      if (await reject(entries, reason)) onClose();
+      if (!(await reject(entries, reason))) return;
+      onRejected();
+      onClose();
     },
   });
   return (
