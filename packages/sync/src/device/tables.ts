@@ -54,6 +54,8 @@ export const SETTLED_UPLOADS: readonly Upload['state'][] = ['sent', 'unwanted'];
 export const isStuck = (item: OutboxItem | Upload): boolean =>
   item.state !== 'rejected' && item.attempts >= ATTEMPTS_BEFORE_FLAG;
 
+export const needsAttention = (item: OutboxItem | Upload): boolean => item.state === 'rejected' || isStuck(item);
+
 /** The server's version of a row that waiting operations have changed: `null` if it has none. */
 export const shadow = entity('sync_shadows', {
   fields: { entity: field.name(100), rowId: field.id(), row: optional(field.json(z.custom<Row>())) },

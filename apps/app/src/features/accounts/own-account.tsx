@@ -1,27 +1,25 @@
 import { changePassword } from '@trades/domain/accounts/api';
-import { user } from '@trades/domain/team/user';
 import { Icon, ListRow, Text, useToast } from '@trades/ui';
-import { useRow } from '../../platform/database/hooks';
+import { useState } from 'react';
 import { FormDialog, FormPassword, useForm } from '../../platform/forms';
 import { useTexts } from '../../platform/language';
-import { useUrlState } from '../../platform/navigation/url-state';
 import { useActor, useClient } from '../../platform/session/device-context';
-import { NameDialog } from '../team/name-dialog';
+import { useRenaming } from '../team/name-dialog';
 import { NewPasswordField } from './account-fields';
 import { texts } from './texts';
 
 /** The rows of More with which people change their own name and password. */
 export function OwnAccountRows() {
   const t = useTexts(texts);
-  const self = useRow(user, useActor().userId);
-  const [editing, setEditing] = useUrlState('edit', '', ['', 'name', 'password']);
-  const close = () => setEditing('');
+  const { userId } = useActor();
+  const renaming = useRenaming();
+  const [changing, setChanging] = useState(false);
   return (
     <>
-      <ListRow leading={<Icon name="edit" />} title={t('changeName')} onPress={() => setEditing('name')} />
-      <ListRow leading={<Icon name="lock" />} title={t('changePassword')} onPress={() => setEditing('password')} />
-      {editing === 'name' && self && <NameDialog member={self} onClose={close} />}
-      {editing === 'password' && <PasswordDialog onClose={close} />}
+      <ListRow leading={<Icon name="edit" />} title={t('changeName')} onPress={() => renaming.rename(userId)} />
+      <ListRow leading={<Icon name="lock" />} title={t('changePassword')} onPress={() => setChanging(true)} />
+      {renaming.dialog}
+      {changing && <PasswordDialog onClose={() => setChanging(false)} />}
     </>
   );
 }

@@ -1,17 +1,10 @@
 import { describeServer } from '@trades/domain/accounts/api';
 import { hasProfile } from '@trades/domain/company/country';
-import { Button, Columns, Notice, Progress, Stack } from '@trades/ui';
+import { Button, Notice, Progress, Stack } from '@trades/ui';
 import { Form, FormText } from '../../platform/forms';
 import { useTexts } from '../../platform/language';
 import { OWN_SERVER } from '../../platform/server/own-server';
-import {
-  BankFields,
-  FirmFields,
-  HourlyRateField,
-  InvoicePrefixField,
-  RegionFields,
-  TaxFields,
-} from '../company/company-fields';
+import { BankFields, FirmFields, InvoicePrefixField, RegionFields, TaxAndRateFields } from '../company/company-fields';
 import { LogoField } from '../company/logo-field';
 import { ACCOUNT_ADDRESS, NewPasswordField } from './account-fields';
 import { AfterSigningOut, DeadLink, Entrance } from './entrance';
@@ -58,12 +51,9 @@ function SetUp({ server, token }: { server: string; token: string }) {
       )}
       {step === 'billing' && (
         <Form form={billing}>
-          <TaxFields form={billing} autoFocus />
+          <TaxAndRateFields form={billing} currency={billing.watch('currency') ?? ''} autoFocus />
           {!hasProfile(country) && <RegionFields form={billing} />}
-          <Columns>
-            <HourlyRateField form={billing} currency={billing.watch('currency') ?? ''} />
-            <InvoicePrefixField form={billing} />
-          </Columns>
+          <InvoicePrefixField form={billing} />
           <BankFields form={billing} />
           <LogoField
             uri={logo?.uri}

@@ -45,7 +45,11 @@ export function FirmFields({ form, autoFocus }: Fields<keyof typeof FIRM_FIELDS>
   );
 }
 
-export function TaxFields({ form, autoFocus }: Fields<'taxNumber' | 'vatId' | 'taxScheme' | 'vatPercent'>) {
+export function TaxAndRateFields({
+  form,
+  currency,
+  autoFocus,
+}: Fields<'taxNumber' | 'vatId' | 'taxScheme' | 'vatPercent' | 'hourlyRate'> & { currency: string }) {
   const t = useTexts(texts);
   const chargesVat = form.watch('taxScheme') === 'standard';
   const schemes = (['standard', 'small_business'] as const).map((value) => ({ value, label: t(`taxScheme.${value}`) }));
@@ -55,23 +59,26 @@ export function TaxFields({ form, autoFocus }: Fields<'taxNumber' | 'vatId' | 't
         <FormText form={form} name="taxNumber" label={t('taxNumber')} autoFocus={autoFocus} />
         <FormText form={form} name="vatId" label={t('vatId')} optional {...CODE} />
       </Columns>
-      <Columns shares={[3, 1]}>
-        <FormChips
+
+      <FormChips
+        form={form}
+        name="taxScheme"
+        label={t('taxScheme')}
+        hint={chargesVat ? undefined : t('smallBusinessHint')}
+        options={schemes}
+      />
+      <Columns>
+        <FormDecimal
           form={form}
-          name="taxScheme"
-          label={t('taxScheme')}
-          hint={chargesVat ? undefined : t('smallBusinessHint')}
-          options={schemes}
+          name="hourlyRate"
+          label={t('hourlyRate')}
+          hint={t('hourlyRateHint')}
+          places={2}
+          suffix={currency}
         />
         {chargesVat && <FormDecimal form={form} name="vatPercent" label={t('vatPercent')} suffix="%" />}
       </Columns>
     </>
-  );
-}
-
-export function HourlyRateField({ form, currency }: Fields<'hourlyRate'> & { currency: string }) {
-  return (
-    <FormDecimal form={form} name="hourlyRate" label={useTexts(texts)('hourlyRate')} places={2} suffix={currency} />
   );
 }
 

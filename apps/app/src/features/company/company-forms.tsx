@@ -3,15 +3,7 @@ import type * as z from 'zod';
 import { Form, FormChips, type FormHandle, FormInteger, FormText } from '../../platform/forms';
 import { LANGUAGE_OPTIONS, useTexts } from '../../platform/language';
 import { useCompany } from '../../platform/session/device-context';
-import {
-  BankFields,
-  CODE,
-  FirmFields,
-  HourlyRateField,
-  InvoicePrefixField,
-  RegionFields,
-  TaxFields,
-} from './company-fields';
+import { BankFields, CODE, FirmFields, InvoicePrefixField, RegionFields, TaxAndRateFields } from './company-fields';
 import { LogoSection } from './logo-section';
 import type { TAB_SCHEMAS } from './tabs';
 import { texts } from './texts';
@@ -59,13 +51,10 @@ export function BillingForm({ form }: TabProps<'billing'>) {
   return (
     <Form form={form} gap={8}>
       <Section title={t('tax')}>
-        <TaxFields form={form} />
+        <TaxAndRateFields form={form} currency={useCompany().currency} />
       </Section>
       <Section title={t('bank')} hint={t('bankHint')}>
         <BankFields form={form} />
-      </Section>
-      <Section title={t('labour')} hint={t('labourHint')}>
-        <HourlyRateField form={form} currency={useCompany().currency} />
       </Section>
     </Form>
   );

@@ -4,13 +4,12 @@ import { Button, Downloading, EmptyState, Screen, Section, useTheme } from '@tra
 import { useState } from 'react';
 import { useRows } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
-import { useUrlState } from '../../platform/navigation/url-state';
 import { useSyncState } from '../../platform/session/device-context';
 import { InvitationRow } from './invitation-row';
 import { InviteDialog } from './invite-dialog';
 import { LinkDialog, type SecretLink } from './link-dialog';
 import { MemberRow } from './member-row';
-import { NameDialog } from './name-dialog';
+import { useRenaming } from './name-dialog';
 import { texts } from './texts';
 
 export function TeamScreen() {
@@ -21,14 +20,13 @@ export function TeamScreen() {
   const invitations = useRows(invitation, { orderBy: { email: 'asc' } }) ?? [];
   const [inviting, setInviting] = useState(false);
   const [link, setLink] = useState<SecretLink>();
-  const [renameId, setRenameId] = useUrlState<string>('rename', '');
-  const renamed = members.find(({ id }) => id === renameId);
+  const renaming = useRenaming();
 
   const rows = (active: boolean) =>
     members
       .filter((member) => member.active === active)
       .map((member) => (
-        <MemberRow key={member.id} member={member} onRename={() => setRenameId(member.id)} onLink={setLink} />
+        <MemberRow key={member.id} member={member} onRename={() => renaming.rename(member.id)} onLink={setLink} />
       ));
   const former = rows(false);
 
@@ -60,7 +58,7 @@ export function TeamScreen() {
       )}
       {inviting && <InviteDialog onInvited={setLink} onClose={() => setInviting(false)} />}
       {link && <LinkDialog {...link} onClose={() => setLink(undefined)} />}
-      {renamed && <NameDialog key={renamed.id} member={renamed} onClose={() => setRenameId('')} />}
+      {renaming.dialog}
     </Screen>
   );
 }

@@ -1,0 +1,68 @@
+import { customer } from '@trades/domain/customers/customer';
+import { defineTexts } from '../../platform/language/texts';
+import { topic } from '../sync/topic';
+
+const texts = defineTexts({
+  en: {
+    create: 'New customer',
+    patch: 'Customer changed',
+    delete: 'Customer deleted',
+    'field.name': 'Name',
+    'field.kind': 'Type',
+    'field.contactName': 'Contact person',
+    'field.street': 'Street',
+    'field.postcode': 'Postcode',
+    'field.city': 'Town',
+    'field.country': 'Country',
+    'field.phone': 'Phone',
+    'field.email': 'E-mail',
+    'field.language': 'Language',
+    'field.vatId': 'VAT ID',
+    'field.buyerReference': 'Buyer reference',
+    'field.paymentDays': 'Days to pay',
+    'field.channel': 'Gets documents',
+    'field.notes': 'Notes',
+    'field.archived': 'Archived',
+    'kind.consumer': 'Private',
+    'kind.business': 'Business',
+    'kind.public': 'Public body',
+    'channel.email': 'By e-mail',
+    'channel.print': 'On paper',
+  },
+  de: {
+    create: 'Neuer Kunde',
+    patch: 'Kunde geändert',
+    delete: 'Kunde gelöscht',
+    'field.name': 'Name',
+    'field.kind': 'Art',
+    'field.contactName': 'Ansprechpartner',
+    'field.street': 'Straße',
+    'field.postcode': 'PLZ',
+    'field.city': 'Ort',
+    'field.country': 'Land',
+    'field.phone': 'Telefon',
+    'field.email': 'E-Mail',
+    'field.language': 'Sprache',
+    'field.vatId': 'USt-IdNr.',
+    'field.buyerReference': 'Leitweg-ID oder Referenz',
+    'field.paymentDays': 'Zahlungsziel in Tagen',
+    'field.channel': 'Erhält Belege',
+    'field.notes': 'Notizen',
+    'field.archived': 'Archiviert',
+    'kind.consumer': 'Privat',
+    'kind.business': 'Firma',
+    'kind.public': 'Behörde',
+    'channel.email': 'Per E-Mail',
+    'channel.print': 'Auf Papier',
+  },
+});
+
+export const syncTopics = [
+  topic({
+    entity: customer,
+    texts,
+    namedBy: ['name'],
+    href: ({ id }) => `/customers/${id}`,
+    fixHref: ({ id }, verb) => ({ create: '/customers', patch: `/customers/${id}` })[verb],
+  }),
+];

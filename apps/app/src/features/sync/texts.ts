@@ -1,0 +1,86 @@
+import { defineTexts } from '../../platform/language/texts';
+
+export const texts = defineTexts({
+  en: {
+    syncList: 'Sync list',
+    syncNow: 'Sync now',
+    connecting: 'Connecting',
+    connectingText: 'You can carry on working meanwhile.',
+    online: 'Connected',
+    onlineText: 'Changes are sent and received as they happen.',
+    offline: 'Offline',
+    offlineText:
+      'Carry on as usual. Everything is saved on this device, and is sent by itself once there is a connection.',
+    trouble: 'The server has a problem',
+    troubleText:
+      'Your work is safe on this device, and the app keeps trying. If this lasts, tell whoever runs the server.',
+    upgradeNeeded: 'The app needs an update',
+    upgradeNeededText:
+      'Update the app, or in a browser close this page and open it again. Your work stays on this device and is sent afterwards.',
+    storageFailed: 'This device cannot store data',
+    storageFailedText:
+      'Its storage may be full. Free some space, then sync again. Do not delete the app or its data, since that would lose unsent work.',
+    lastSync: 'Last complete sync: {{when}}',
+    neverSynced: 'This device does not have all of its data yet.',
+    attention: 'Needs attention',
+    waiting: 'Waiting to be sent',
+    nothing: 'Nothing is waiting',
+    nothingText: 'Everything you saved here has reached the server.',
+    showMore: 'Show more ({{rest}} left)',
+    savedAt: 'Saved {{when}}',
+    stuck:
+      'The server has not taken this after many tries. It is kept, and the app keeps trying. Tell whoever runs the server.',
+    fix: 'Fix',
+    open: 'Open',
+    tryAgain: 'Try again',
+    queuedAgain: 'Trying again',
+    discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardText: 'It exists only on this device, and cannot be brought back.',
+    someChange: 'A change',
+    emptied: '(empty)',
+    yes: 'Yes',
+    no: 'No',
+  },
+  de: {
+    syncList: 'Abgleich',
+    syncNow: 'Jetzt abgleichen',
+    connecting: 'Verbindung wird aufgebaut',
+    connectingText: 'Sie können solange weiterarbeiten.',
+    online: 'Verbunden',
+    onlineText: 'Änderungen werden laufend gesendet und empfangen.',
+    offline: 'Offline',
+    offlineText:
+      'Arbeiten Sie wie gewohnt weiter. Alles wird auf diesem Gerät gespeichert und von selbst gesendet, sobald es eine Verbindung gibt.',
+    trouble: 'Der Server hat eine Störung',
+    troubleText:
+      'Ihre Arbeit liegt sicher auf diesem Gerät, und die App versucht es weiter. Hält das an, melden Sie es dem Betreiber des Servers.',
+    upgradeNeeded: 'Die App braucht ein Update',
+    upgradeNeededText:
+      'Aktualisieren Sie die App. Im Browser schließen Sie dazu diese Seite und öffnen sie neu. Ihre Arbeit bleibt auf diesem Gerät und wird danach gesendet.',
+    storageFailed: 'Dieses Gerät kann nichts speichern',
+    storageFailedText:
+      'Vielleicht ist der Speicher voll. Schaffen Sie Platz und gleichen Sie erneut ab. Löschen Sie weder die App noch ihre Daten, sonst geht nicht Gesendetes verloren.',
+    lastSync: 'Letzter vollständiger Abgleich: {{when}}',
+    neverSynced: 'Dieses Gerät hat noch nicht alle Daten.',
+    attention: 'Zu klären',
+    waiting: 'Wartet auf das Senden',
+    nothing: 'Nichts wartet',
+    nothingText: 'Alles, was Sie hier gespeichert haben, ist beim Server angekommen.',
+    showMore: 'Mehr anzeigen (noch {{rest}})',
+    savedAt: 'Gespeichert am {{when}}',
+    stuck:
+      'Der Server hat das nach vielen Versuchen noch nicht angenommen. Es bleibt erhalten, und die App versucht es weiter. Melden Sie es dem Betreiber.',
+    fix: 'Korrigieren',
+    open: 'Öffnen',
+    tryAgain: 'Erneut versuchen',
+    queuedAgain: 'Wird erneut versucht',
+    discard: 'Verwerfen',
+    discardTitle: 'Diese Änderung verwerfen?',
+    discardText: 'Sie liegt nur auf diesem Gerät und lässt sich nicht wiederherstellen.',
+    someChange: 'Eine Änderung',
+    emptied: '(leer)',
+    yes: 'Ja',
+    no: 'Nein',
+  },
+});

@@ -1,0 +1,18 @@
+import type { Operation } from '@trades/sync/protocol';
+import { syncTopics as company } from '../company/sync-topics';
+import { syncTopics as customers } from '../customers/sync-topics';
+import { syncTopics as invoicing } from '../invoicing/sync-topics';
+import { syncTopics as planning } from '../planning/sync-topics';
+import { syncTopics as projects } from '../projects/sync-topics';
+import { syncTopics as team } from '../team/sync-topics';
+import { syncTopics as time } from '../time/sync-topics';
+
+const TOPICS = [company, customers, invoicing, planning, projects, team, time].flat();
+
+export const topicOfEntity = (name?: string) => TOPICS.find(({ entity }) => entity.name === name);
+
+export const topicOfCommand = (name: string) =>
+  TOPICS.find(({ commands }) => commands?.some((each) => each.name === name));
+
+export const topicOf = (operation: Operation) =>
+  operation.kind === 'command' ? topicOfCommand(operation.name) : topicOfEntity(operation.entity);
