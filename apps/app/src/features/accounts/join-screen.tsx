@@ -9,8 +9,8 @@ import { useLinkToken } from './use-link-token';
 
 export function JoinScreen() {
   const t = useTexts(texts);
-  const token = useLinkToken();
-  const { server: named = '' } = useLocalSearchParams();
+  const { server: named = '', token: ofAppLink = '' } = useLocalSearchParams();
+  const token = useLinkToken() ?? String(ofAppLink);
   // A page talks only to the server that it came from, whatever its link says.
   const server = OWN_SERVER ?? readServerAddress(String(named))?.server;
   return server && token ? <Invitation server={server} token={token} /> : <DeadLink advice={t('joinLinkAdvice')} />;

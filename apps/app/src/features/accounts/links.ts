@@ -1,9 +1,9 @@
 export const tokenInFragment = (fragment = ''): string | undefined =>
   new URLSearchParams(fragment.replace(/^#/, '')).get('token') || undefined;
 
-/** Opens an invitation in the phone app. */
+/** Opens an invitation in the phone app. Its router drops a deep link's fragment, and this query reaches no server. */
 export const appLink = (server: string, token: string): string =>
-  `trades://join?${new URLSearchParams({ server })}#${new URLSearchParams({ token })}`;
+  `trades://join?${new URLSearchParams({ server, token })}`;
 
 export interface ServerAddress {
   server: string;

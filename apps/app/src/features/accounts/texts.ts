@@ -48,7 +48,7 @@ export const texts = defineTexts({
     join: 'Join',
     openInApp: 'Open in the app',
     deadLink: 'This link does not work',
-    deadLinkText: 'It is incomplete, already used or too old. If you reloaded this page, open the link once more.',
+    deadLinkText: 'It is incomplete, already used or too old.',
     joinLinkAdvice: 'If you have already joined, just sign in. Otherwise ask the office for a new invitation.',
     resetLinkAdvice: '“Forgot password” on the sign-in page leads to a new link.',
     setupLinkAdvice:
@@ -119,8 +119,7 @@ export const texts = defineTexts({
     join: 'Beitreten',
     openInApp: 'In der App öffnen',
     deadLink: 'Dieser Link funktioniert nicht',
-    deadLinkText:
-      'Er ist unvollständig, schon benutzt oder zu alt. Falls Sie die Seite neu geladen haben, öffnen Sie den Link noch einmal.',
+    deadLinkText: 'Er ist unvollständig, schon benutzt oder zu alt.',
     joinLinkAdvice:
       'Wenn Sie schon beigetreten sind, melden Sie sich einfach an. Sonst bitten Sie das Büro um eine neue Einladung.',
     resetLinkAdvice: 'Über „Passwort vergessen“ auf der Anmeldeseite kommen Sie zu einem neuen Link.',
