@@ -18,6 +18,12 @@ export interface Topic<E extends Entity = Entity> {
   money?: (keyof Row<E> & string)[];
   /** Where those commands hold the row, if not at the top of their input. */
   nestedIn?: string;
+  /** Where those commands hold the row's id, if not in `id`. */
+  idIn?: string;
+  /** The parts of their input that list rows of another entity. */
+  lists?: Record<string, Entity>;
+  /** What nobody types, and so needs no label. */
+  unspoken?: string[];
   /** The record's page, if it has one of its own. */
   href?(row: Partial<Row<E>>): string;
   /** The form that takes this operation through `useFix`, if there is one. The list adds `fix=<id>`. */

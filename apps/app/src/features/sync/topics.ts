@@ -2,12 +2,14 @@ import type { Operation } from '@trades/sync/protocol';
 import { syncTopics as company } from '../company/sync-topics';
 import { syncTopics as customers } from '../customers/sync-topics';
 import { syncTopics as invoicing } from '../invoicing/sync-topics';
+import { syncTopics as measurements } from '../measurements/sync-topics';
+import { syncTopics as media } from '../media/sync-topics';
 import { syncTopics as planning } from '../planning/sync-topics';
 import { syncTopics as projects } from '../projects/sync-topics';
 import { syncTopics as team } from '../team/sync-topics';
 import { syncTopics as time } from '../time/sync-topics';
 
-const TOPICS = [company, customers, invoicing, planning, projects, team, time].flat();
+const TOPICS = [company, customers, invoicing, measurements, media, planning, projects, team, time].flat();
 
 export const topicOfEntity = (name?: string) => TOPICS.find(({ entity }) => entity.name === name);
 
