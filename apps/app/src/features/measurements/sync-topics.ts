@@ -46,6 +46,9 @@ const rowTexts = defineTexts({
     'field.description': 'Description',
     'field.formula': 'Formula',
     'field.unit': 'Unit',
+    'field.surface': 'Surface',
+    'surface.wall': 'Wall',
+    'surface.floor': 'Floor',
   },
   de: {
     patch: 'Maß geändert',
@@ -54,6 +57,9 @@ const rowTexts = defineTexts({
     'field.description': 'Beschreibung',
     'field.formula': 'Rechenansatz',
     'field.unit': 'Einheit',
+    'field.surface': 'Fläche',
+    'surface.wall': 'Wand',
+    'surface.floor': 'Boden',
   },
 });
 
@@ -64,12 +70,13 @@ export const syncTopics = [
     idIn: 'measurementId',
     lists: { rows: measurementRow },
     texts: sheetTexts,
-    unspoken: ['rowIds', 'lines'],
+    unspoken: ['measurementId', 'rowIds', 'lines'],
     namedBy: ['title', 'projectId'],
   }),
   topic({
     entity: measurementRow,
     texts: rowTexts,
+    unspoken: ['openings'],
     namedBy: ['position', 'description', 'formula', 'unit', 'measurementId'],
   }),
 ];

@@ -1,4 +1,4 @@
-import { type Connection, needsAttention, type OutboxItem } from '@trades/sync/device';
+import { type Connection, dueUploads, needsAttention, type OutboxItem } from '@trades/sync/device';
 import {
   Button,
   Downloading,
@@ -38,7 +38,9 @@ export function SyncScreen() {
   const format = useFormat();
   const device = useDevice();
   const { isOffice } = useTheme();
-  const { connection, outbox, download, syncedAt } = useSyncState();
+  const syncState = useSyncState();
+  const { connection, outbox, download, syncedAt } = syncState;
+  const files = dueUploads(syncState).length;
   const state = shown(connection);
   return (
     <Screen
@@ -56,7 +58,10 @@ export function SyncScreen() {
       {download && <Downloading {...download} />}
       <Operations title={t('attention')} items={outbox.filter(needsAttention)} />
       <Operations title={t('waiting')} items={outbox.filter((item) => !needsAttention(item))} />
-      {outbox.length === 0 && !download && <EmptyState icon="sent" title={t('nothing')} text={t('nothingText')} />}
+      {files > 0 && <Notice tone="waiting" icon="unsent" text={t('files', { count: files })} />}
+      {outbox.length + files === 0 && !download && (
+        <EmptyState icon="sent" title={t('nothing')} text={t('nothingText')} />
+      )}
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export interface Topic<E extends Entity = Entity> {
   idIn?: string;
   /** The parts of their input that list rows of another entity. */
   lists?: Record<string, Entity>;
-  /** What nobody types, and so needs no label. */
+  /** The fields that are left without a label on purpose. */
   unspoken?: string[];
   /** The record's page, if it has one of its own. */
   href?(row: Partial<Row<E>>): string;
