@@ -12,6 +12,7 @@ import {
   SearchField,
   Select,
   Split,
+  Stack,
   search,
   Table,
   useTheme,
@@ -78,10 +79,12 @@ function ProjectList({ currentId, onOpen }: { currentId?: string; onOpen(id: str
         <Chips {...status} />
       </>
     ) : (
-      <Columns always gap={2} shares={[5, 3]}>
-        {searchField}
-        <Select {...status} />
-      </Columns>
+      <Stack grow={isOffice}>
+        <Columns always gap={2} shares={[5, 3]}>
+          {searchField}
+          <Select {...status} />
+        </Columns>
+      </Stack>
     );
 
   return (

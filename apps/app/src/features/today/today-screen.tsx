@@ -53,8 +53,8 @@ function ForOffice({ today }: { today: string }) {
   return (
     <Columns gap={isOffice ? 1.5 * GAP : GAP} shares={[4, 3]}>
       <Stack gap={GAP}>
-        {isNew && <FirstSteps />}
         <Needs hideEmpty={isNew} />
+        {isNew && <FirstSteps />}
         {hasProjects && <FirmPlan today={today} />}
         {hasProjects && <OpenTasks today={today} />}
       </Stack>
