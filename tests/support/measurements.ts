@@ -41,7 +41,7 @@ export async function addSite(admin, worker, client = {}) {
 
 export async function addSheet(author, projectId, rows) {
   const head = { projectId, title: 'Erdgeschoss', authorId: author.userId, recordedAt: '2025-03-02T23:30:00.000Z' };
-  const measurementId = await author.create(measurement, head);
-  await author.run(addRows, { measurementId, rows: rows.map(measuredRow) });
-  return measurementId;
+  const id = await author.create(measurement, head);
+  await author.run(addRows, { id, rows: rows.map(measuredRow) });
+  return id;
 }

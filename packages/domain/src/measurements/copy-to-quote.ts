@@ -8,7 +8,7 @@ import { LINES_MAX } from '../invoicing/fields';
 import { documentLine } from '../invoicing/line';
 import { newLine } from '../invoicing/new-line';
 import { project } from '../projects/project';
-import { measurement } from './measurement';
+import { measurement, oneSheet } from './measurement';
 import type { Sheet } from './sheet';
 
 const copiedLine = documentLine.schema
@@ -19,12 +19,11 @@ const copiedLine = documentLine.schema
 export const copyToQuote = command({
   name: 'measurement.copyToQuote',
   roles: ['admin'],
-  input: z.object({
-    id: field.id().schema,
-    measurementId: field.id().schema,
+  input: oneSheet.extend({
+    quoteId: field.id().schema,
     lines: z.array(copiedLine).min(1).max(LINES_MAX),
   }),
-  async run({ tx, actor, at }, { id, measurementId, lines }) {
+  async run({ tx, actor, at }, { id: measurementId, quoteId: id, lines }) {
     const { projectId, title } = await tx.get(measurement, measurementId);
     const site = await tx.get(project, projectId);
     await tx.insert(document, {
@@ -56,5 +55,5 @@ export function quoteOf(sheet: Sheet, newId: () => string): z.output<typeof copy
       ({ id, description, quantity, unit }) => ({ kind: 'item', description, quantity, unit, sourceId: id }) as const,
     ),
   ]);
-  return { id: newId(), measurementId: sheet.measurement.id, lines: lines.map((line) => ({ ...line, id: newId() })) };
+  return { id: sheet.measurement.id, quoteId: newId(), lines: lines.map((line) => ({ ...line, id: newId() })) };
 }

@@ -2,12 +2,10 @@ import { type Context, command, refuse } from '@trades/kernel';
 import * as z from 'zod';
 import { hashField } from '../invoicing/document';
 import { hashOf } from '../invoicing/draft';
-import { isInCharge, type MeasurementRow, measurement, measurementRow, rowContent } from './measurement';
+import { isInCharge, type MeasurementRow, measurement, measurementRow, oneSheet, rowContent } from './measurement';
 import type { Sheet } from './sheet';
 
 export const REOPENED = { status: 'draft', vobRule: null } as const;
-
-const oneSheet = measurement.schema.pick({ id: true });
 
 const hashOfRows = (rows: readonly MeasurementRow[]) =>
   hashOf(Object.fromEntries(rows.map((row) => [row.id, rowContent.parse(row)])));

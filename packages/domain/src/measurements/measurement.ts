@@ -75,6 +75,8 @@ export const measurementRow = entity('measurement_rows', {
   },
 });
 
+export const oneSheet = measurement.schema.pick({ id: true });
+
 /** What a person enters for a row. */
 export const rowContent = measurementRow.schema.omit({ id: true, measurementId: true, projectId: true, rank: true });
 

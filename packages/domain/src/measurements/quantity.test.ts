@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createFormats } from '../locale/format';
 import { usesVobRule } from '../projects/project';
 import { measure } from './quantity';
-import { ROOM_PARTS, rowsOfRoom } from './room';
+import { lastRoomHeight, ROOM_PARTS, rowsOfRoom, unusedName } from './room';
 import { wordingOf } from './wording';
 
 const opening = (width, height, count = 1, name = '') => ({ name, count, width, height });
@@ -10,7 +10,7 @@ const LIVING_ROOM = {
   position: 'Wohnzimmer',
   length: '4.20',
   width: '3.60',
-  height: '2.50',
+  height: '2.5',
   parts: ROOM_PARTS,
   openings: [opening('0.885', '2.01', 1, 'Tür'), opening('1.26', '1.38'), opening('2.01', '2.135', 1, 'Terrassentür')],
 };
@@ -39,6 +39,11 @@ test('the room also gives its ceiling, floor and skirting, and needs a height on
     { description: 'Floor' },
   ]);
   expect(() => rowsOfRoom({ ...LIVING_ROOM, height: null }, 'en')).toThrow('measurement.heightMissing');
+});
+
+test('the next room starts with the last one’s height, and a name of its own', () => {
+  expect([lastRoomHeight([walls, ...others]), lastRoomHeight(others)]).toEqual(['2.50', null]);
+  expect([unusedName('Wohnzimmer', others), unusedName('Bad', others)]).toEqual(['Wohnzimmer 2', 'Bad']);
 });
 
 test.each([

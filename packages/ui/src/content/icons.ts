@@ -45,6 +45,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Square from 'lucide-react-native/icons/square';
@@ -84,6 +85,7 @@ export const ICONS = {
   invoice: ReceiptText,
   lock: Lock,
   mail: Mail,
+  measure: Ruler,
   minus: Minus,
   more: Ellipsis,
   offline: CloudOff,

@@ -7,6 +7,7 @@ import { useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useActor } from '../../platform/session/device-context';
 import { DocumentList } from '../invoicing/list/document-list';
+import { ProjectMeasurements } from '../measurements/project-measurements';
 import { ProjectCrew } from '../planning/project-crew';
 import { MissingRecordScreen } from '../shell/dead-ends';
 import { ClockButton } from '../time/clock-button';
@@ -18,6 +19,7 @@ import { texts } from './texts';
 
 const CREW_TABS = [
   { name: 'tasks', Panel: ProjectTasks },
+  { name: 'measurements', Panel: ProjectMeasurements },
   { name: 'crew', Panel: ProjectCrew },
   { name: 'hours', Panel: ProjectHours },
 ] as const;

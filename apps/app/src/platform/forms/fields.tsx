@@ -33,7 +33,11 @@ type Bound<Values, Name, Props> = { form: FormHandle<Values>; name: Name } & Omi
 type BoundText<Values, Props> = Bound<Values, NameOf<Values, string>, Props>;
 type ItemOf<List> = List extends readonly (infer Item)[] ? Item : never;
 
-function useBinding<Value>({ state: { control, shownNames } }: Pick<FormHandle<unknown>, 'state'>, name: string) {
+/** Ties a control to a field of a form. */
+export function useBinding<Value>(
+  { state: { control, shownNames } }: Pick<FormHandle<unknown>, 'state'>,
+  name: string,
+) {
   const { field, fieldState } = useController({ control, name });
   useEffect(() => {
     shownNames.add(name);

@@ -17,16 +17,19 @@ export interface DecimalFieldProps extends ValueFieldProps {
   places?: number;
   /** Brings a keyboard with a minus, which an iPhone's keypad lacks. */
   signed?: boolean;
+  /** For values that stay below a thousand, in which `2.135` has decimals in every language. */
+  ungrouped?: boolean;
 }
 
 /** The value is a decimal string. */
-export function DecimalField({ places, signed, ...field }: DecimalFieldProps) {
+export function DecimalField({ places, signed, ungrouped, ...field }: DecimalFieldProps) {
   const t = useTexts(texts);
   const format = useFormat();
   const spelling: Spelling = {
     advice: t('numberAdvice'),
     write: (value) => (isDecimal(value) ? format.editable(value, places) : value),
     read(text) {
+      if (ungrouped) return readNumber(text.replace(',', '.'), 'en');
       const reading = readNumber(text, format.locale);
       if (!reading?.ambiguous) return reading;
       // With three places, the reading would look as ambiguous as what was typed.

@@ -36,11 +36,7 @@ function rowsOf({ groups, sums, language }: Sheet, wording: Wording): Table {
         details: wording.working(row),
       })),
     ]),
-    sums: sums.map(({ unit, quantity }) => ({
-      label: wording.sumLabel(unit),
-      value: wording.amount(quantity, unit),
-      strong: true,
-    })),
+    sums: sums.map(wording.sum),
   };
 }
 
@@ -60,17 +56,18 @@ export function sheetPaper(sheet: Sheet, authorName: string): Paper {
   const words = { ...DOCUMENT_WORDS[language], ...WORDS[language] };
   const formats = createFormats({ ...company, language, country: customer.country });
   const wording = wordingOf(sheet.vobRule, language, formats);
+  const date = formats.date(dateIn(measurement.recordedAt, company.timeZone));
   const facts = present(
     `${words.customer}: ${customer.name}`,
     `${words.project}: ${project.title}`,
     project.siteAddress && `${words.site}: ${project.siteAddress}`,
-    words.measuredBy(formats.date(dateIn(measurement.recordedAt, company.timeZone)), authorName),
+    words.measuredBy(date, authorName),
     wording.rule,
   );
   return {
     ...plainLetterhead(company),
     language,
-    heading: words.sheet,
+    heading: `${words.sheet} ${date}`,
     watermark: measurement.status === 'final' ? undefined : words.draft,
     content: (pen) => [
       ...paragraph(pen, words.sheet, STYLES.heading, 0),

@@ -1,0 +1,3 @@
+export const sheetPath = (id: string): string => `/measurements/${id}`;
+
+export const sheetsPath = (projectId: string): string => `/projects/${projectId}?tab=measurements`;
