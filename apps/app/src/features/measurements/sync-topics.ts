@@ -2,8 +2,10 @@ import { copyToQuote } from '@trades/domain/measurements/copy-to-quote';
 import { finishSheet, reopenSheet } from '@trades/domain/measurements/finish';
 import { measurement, measurementRow } from '@trades/domain/measurements/measurement';
 import { addRows, arrangeRows } from '@trades/domain/measurements/rows';
+import { spellOpening } from '@trades/domain/measurements/wording';
 import { defineTexts } from '../../platform/language/texts';
 import { topic } from '../sync/topic';
+import { sheetPath } from './paths';
 
 const sheetTexts = defineTexts({
   en: {
@@ -46,6 +48,7 @@ const rowTexts = defineTexts({
     'field.description': 'Description',
     'field.formula': 'Formula',
     'field.unit': 'Unit',
+    'field.openings': 'Openings',
     'field.surface': 'Surface',
     'surface.wall': 'Wall',
     'surface.floor': 'Floor',
@@ -57,6 +60,7 @@ const rowTexts = defineTexts({
     'field.description': 'Beschreibung',
     'field.formula': 'Rechenansatz',
     'field.unit': 'Einheit',
+    'field.openings': 'Öffnungen',
     'field.surface': 'Fläche',
     'surface.wall': 'Wand',
     'surface.floor': 'Boden',
@@ -67,16 +71,16 @@ export const syncTopics = [
   topic({
     entity: measurement,
     commands: [addRows, arrangeRows, finishSheet, reopenSheet, copyToQuote],
-    idIn: 'measurementId',
     lists: { rows: measurementRow },
     texts: sheetTexts,
-    unspoken: ['measurementId', 'rowIds', 'lines'],
+    unspoken: ['quoteId', 'rowIds', 'lines'],
     namedBy: ['title', 'projectId'],
+    href: ({ id }) => sheetPath(`${id}`),
   }),
   topic({
     entity: measurementRow,
     texts: rowTexts,
-    unspoken: ['openings'],
-    namedBy: ['position', 'description', 'formula', 'unit', 'measurementId'],
+    spellItem: spellOpening,
+    namedBy: ['position', 'description', 'formula', 'unit', 'openings', 'measurementId'],
   }),
 ];

@@ -58,7 +58,7 @@ async function spell(sources: Sources, topic: Topic, name: string, value: unknow
   if (typeof value === 'boolean') return texts[language](value ? 'yes' : 'no');
   if (Array.isArray(value)) {
     const listed = topicOfEntity(topic.lists?.[name]?.name);
-    if (!listed) return value.map(word).join(', ');
+    if (!listed) return value.map((item) => topic.spellItem?.(item, language, format) ?? word(item)).join(', ');
     return (await Promise.all(value.map((row) => nameOf(sources, listed, row)))).join('\n');
   }
 
@@ -95,7 +95,7 @@ export async function describe(sources: Sources, { operation, effects }: OutboxI
 
   const words = topic.texts.sentences[sources.language];
   const values = valuesOf(topic, operation);
-  const id = operation.kind === 'command' ? String(values[topic.idIn ?? 'id'] ?? values.id) : operation.rowId;
+  const id = operation.kind === 'command' ? String(values.id) : operation.rowId;
   const recalled = await recall(sources, topic.entity, id);
   const row = { ...values, ...recalled.row };
 

@@ -1,3 +1,5 @@
+import type { Language } from '@trades/domain/company/contact';
+import type { Formats } from '@trades/domain/locale/format';
 import type { Changes, Command, Entity, Row } from '@trades/kernel';
 import type { Operation } from '@trades/sync/protocol';
 import type { Texts } from '../../platform/language/texts';
@@ -18,10 +20,10 @@ export interface Topic<E extends Entity = Entity> {
   money?: (keyof Row<E> & string)[];
   /** Where those commands hold the row, if not at the top of their input. */
   nestedIn?: string;
-  /** Where those commands hold the row's id, if not in `id`. */
-  idIn?: string;
   /** The parts of their input that list rows of another entity. */
   lists?: Record<string, Entity>;
+  /** Spells an item of a list that holds neither rows nor choices. */
+  spellItem?(item: unknown, language: Language, format: Formats): string;
   /** The fields that are left without a label on purpose. */
   unspoken?: string[];
   /** The record's page, if it has one of its own. */
