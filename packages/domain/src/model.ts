@@ -1,4 +1,5 @@
 import type { Model } from '@trades/kernel';
+import { absences } from './absences/model';
 import { company } from './company/company';
 import { customer } from './customers/customer';
 import { invoicing } from './invoicing/model';
@@ -17,6 +18,7 @@ import { clockIn, clockOut } from './time/clock';
 import { decideCorrection, timeCorrection } from './time/correction';
 import { approveTime, rejectTime, reopenTime } from './time/decide';
 import { timeEntry } from './time/time-entry';
+import { overtimeAdjustment } from './timesheets/adjustment';
 
 export const model: Model = {
   entities: [
@@ -29,6 +31,8 @@ export const model: Model = {
     assignment,
     timeEntry,
     timeCorrection,
+    ...absences.entities,
+    overtimeAdjustment,
     report,
     reportItem,
     signature,
@@ -45,6 +49,7 @@ export const model: Model = {
     rejectTime,
     reopenTime,
     decideCorrection,
+    ...absences.commands,
     ...measurements.commands,
     ...invoicing.commands,
   ],

@@ -1,6 +1,7 @@
 import type { Language } from '@trades/domain/company/contact';
 import { refusals as general } from '../../platform/language/refusals';
 import { defineTexts } from '../../platform/language/texts';
+import { refusals as absences } from '../absences/refusals';
 import { refusals as accounts } from '../accounts/refusals';
 import { refusals as company } from '../company/refusals';
 import { refusals as invoicing } from '../invoicing/refusals';
@@ -11,8 +12,23 @@ import { refusals as projects } from '../projects/refusals';
 import { refusals as sync } from '../sync/refusals';
 import { refusals as team } from '../team/refusals';
 import { refusals as time } from '../time/refusals';
+import { refusals as timesheets } from '../timesheets/refusals';
 
-const FEATURES = [general, accounts, company, invoicing, measurements, media, planning, projects, sync, team, time];
+const FEATURES = [
+  general,
+  accounts,
+  company,
+  invoicing,
+  measurements,
+  media,
+  planning,
+  projects,
+  sync,
+  team,
+  time,
+  timesheets,
+  absences,
+];
 
 const merged = (language: Language) =>
   Object.fromEntries(FEATURES.flatMap(({ sentences }) => Object.entries(sentences[language])));

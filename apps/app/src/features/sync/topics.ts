@@ -1,4 +1,5 @@
 import type { Operation } from '@trades/sync/protocol';
+import { syncTopics as absences } from '../absences/sync-topics';
 import { syncTopics as company } from '../company/sync-topics';
 import { syncTopics as customers } from '../customers/sync-topics';
 import { syncTopics as invoicing } from '../invoicing/sync-topics';
@@ -8,8 +9,21 @@ import { syncTopics as planning } from '../planning/sync-topics';
 import { syncTopics as projects } from '../projects/sync-topics';
 import { syncTopics as team } from '../team/sync-topics';
 import { syncTopics as time } from '../time/sync-topics';
+import { syncTopics as timesheets } from '../timesheets/sync-topics';
 
-const TOPICS = [company, customers, invoicing, measurements, media, planning, projects, team, time].flat();
+const TOPICS = [
+  company,
+  customers,
+  invoicing,
+  measurements,
+  media,
+  planning,
+  projects,
+  team,
+  time,
+  timesheets,
+  absences,
+].flat();
 
 export const topicOfEntity = (name?: string) => TOPICS.find(({ entity }) => entity.name === name);
 
