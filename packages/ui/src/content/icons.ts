@@ -5,8 +5,10 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Brush from 'lucide-react-native/icons/brush';
 import Building from 'lucide-react-native/icons/building';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -31,6 +33,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
+import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
@@ -38,6 +41,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Minus from 'lucide-react-native/icons/minus';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Play from 'lucide-react-native/icons/play';
@@ -54,6 +58,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 
 export const ICONS = {
   add: Plus,
@@ -63,8 +69,10 @@ export const ICONS = {
   arrowDown: ArrowDown,
   arrowRight: ArrowRight,
   arrowUp: ArrowUp,
+  attachment: Paperclip,
   break: Coffee,
   calendar: Calendar,
+  camera: Camera,
   check: Check,
   chevronDown: ChevronDown,
   chevronLeft: ChevronLeft,
@@ -78,6 +86,7 @@ export const ICONS = {
   done: CircleCheck,
   download: Download,
   draft: CircleDashed,
+  draw: Brush,
   edit: Pencil,
   hide: EyeOff,
   home: House,
@@ -91,6 +100,7 @@ export const ICONS = {
   offline: CloudOff,
   payment: Banknote,
   phone: Phone,
+  photos: Images,
   place: MapPin,
   play: Play,
   print: Printer,
@@ -110,6 +120,8 @@ export const ICONS = {
   unsent: CloudUpload,
   waiting: Hourglass,
   warning: TriangleAlert,
+  zoomIn: ZoomIn,
+  zoomOut: ZoomOut,
 };
 
 export type IconName = keyof typeof ICONS;

@@ -8,3 +8,5 @@ export const useFocusKey: typeof Web.useFocusKey = () => {};
 export const asksForNewTab: typeof Web.asksForNewTab = () => false;
 export const keepInView: typeof Web.keepInView = () => {};
 export const selectText: typeof Web.selectText = () => {};
+export const useDialogKeys: typeof Web.useDialogKeys = () => {};
+export const takeFocus: typeof Web.takeFocus = () => {};

@@ -44,3 +44,24 @@ export function keepInView(row: unknown): void {
 export function selectText(box: unknown): void {
   if (box instanceof HTMLInputElement) box.select();
 }
+
+/** The `ref` of what should have the focus as soon as it appears. */
+export function takeFocus(target: unknown): void {
+  if (target instanceof HTMLElement) target.focus();
+}
+
+/** Handles keys for the dialog around `member`, also after a button that had the focus was disabled. */
+export function useDialogKeys(member: RefObject<unknown>, keys: Record<string, () => void>): void {
+  useEffect(() => {
+    function handle(event: KeyboardEvent) {
+      const run = keys[event.key];
+      const owner = event.target instanceof Element && event.target.closest('input, textarea, dialog');
+      if (!run || event.ctrlKey || event.metaKey || event.altKey) return;
+      if (owner && !owner.contains(member.current as Node)) return;
+      event.preventDefault();
+      run();
+    }
+    document.addEventListener('keydown', handle, true);
+    return () => document.removeEventListener('keydown', handle, true);
+  }, [member, keys]);
+}

@@ -57,6 +57,9 @@ export type Tone = keyof typeof TONES;
 /** A colour for text and icons. `surface` is for what stands on `action`. */
 export type Ink = 'text' | 'surface' | (typeof TONES)[Tone]['ink'];
 
+/** For drawing on a photo or on paper, and so the same in light and dark. */
+export const PENS = { red: '#FF2D20', yellow: '#FFD60A', blue: '#0A84FF', black: light.text };
+
 export const OFFICE_WIDTH_MIN = 800;
 
 const font = (fontSize: number, lineHeight: number) => ({ fontSize, lineHeight });
