@@ -2,7 +2,7 @@ import { type Actor, entity, field, initially, isAdmin, optional, type Row } fro
 import * as z from 'zod';
 import { PHOTO } from './kinds';
 
-export const INKS = ['red', 'yellow', 'blue', 'white'] as const;
+export const INKS = ['red', 'yellow', 'blue'] as const;
 export const STROKES_MAX = 100;
 
 const SIDE_MAX = 10_000;
@@ -44,3 +44,9 @@ export const photo = entity('photos', {
 });
 
 export type Photo = Row<typeof photo>;
+
+const EARLIEST_MS = Date.UTC(2001, 0);
+
+/** A camera's clock may never have been set. */
+export const believableTime = (takenAtMs: number, now: string): string =>
+  takenAtMs > EARLIEST_MS && takenAtMs < Date.parse(now) ? new Date(takenAtMs).toISOString() : now;

@@ -89,3 +89,14 @@ export function useUpload<E extends Entity>(
   const fraction = useTransfer(upload?.hash, 'own');
   return upload && { ...upload, fraction };
 }
+
+/** Whether the whole file would open without a network. */
+export function useIsOnDevice(hash: string): boolean {
+  const files = useFiles();
+  const downloading = useTransfer(hash, 'full') !== undefined;
+  const [here, setHere] = useState(false);
+  useEffect(() => {
+    if (!downloading) void files.isOnDevice(hash).then(setHere, () => setHere(false));
+  }, [files, hash, downloading]);
+  return here;
+}

@@ -1,5 +1,5 @@
 import type { RecordFile } from '@trades/domain/media/api';
-import { attachment, isKeptByDefault } from '@trades/domain/media/attachment';
+import { type Attachment, attachment, isKeptByDefault } from '@trades/domain/media/attachment';
 import { PROJECT_STATUSES, project } from '@trades/domain/projects/project';
 import { type Actor, entity, field } from '@trades/kernel';
 import type { Store } from '../database/store';
@@ -10,6 +10,13 @@ export const offlineChoice = entity('offline_choices', { fields: { kept: field.b
 export const chooseOffline = (store: Store, attachmentId: string, kept: boolean): Promise<void> =>
   store.write([{ kind: 'put', entity: offlineChoice, fields: ['id', 'kept'], rows: [[attachmentId, kept]] }]);
 
+export const fileOf = ({ id, file }: Attachment): RecordFile => ({
+  entity: attachment.name,
+  rowId: id,
+  field: 'file',
+  hash: file,
+});
+
 /** The files that this device fetches before anyone asks, and never drops for want of room. */
 export async function keptFiles(store: Store, actor: Actor): Promise<RecordFile[]> {
   const choices = new Map((await store.select(offlineChoice, {})).map(({ id, kept }) => [id, kept]));
@@ -19,7 +26,5 @@ export async function keptFiles(store: Store, actor: Actor): Promise<RecordFile[
     ...(await store.select(attachment, { where: { id: { in: [...choices.keys()] } } })),
     ...(await store.select(attachment, { where: { projectId: { in: projects.map(({ id }) => id) } } })),
   ];
-  return candidates
-    .filter(({ id }) => choices.get(id) !== false)
-    .map(({ id, file }) => ({ entity: attachment.name, rowId: id, field: 'file', hash: file }));
+  return candidates.filter(({ id }) => choices.get(id) !== false).map(fileOf);
 }
