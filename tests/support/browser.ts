@@ -29,6 +29,15 @@ export async function openBrowser(server, options = DESK) {
 
     close: () => browser.context.close(),
 
+    /** Ends this browser's own process at once, as a flat battery would. */
+    async kill() {
+      const session = await browser.context.browser().newBrowserCDPSession();
+      const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+      const closed = browser.context.waitForEvent('close');
+      process.kill(processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+      await closed;
+    },
+
     /** Waits until the app could start without a network, then takes the network away. */
     async goOffline() {
       await browser.page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');

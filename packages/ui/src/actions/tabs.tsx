@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '../content/text';
-import { moveFocusByArrows } from '../host/keyboard';
+import { moveFocusByArrows, takeFocus } from '../host/keyboard';
 import { makeStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { Touchable } from './touchable';
@@ -10,9 +10,11 @@ interface TabsProps<Value> {
   tabs: readonly { value: Value; label: string; count?: number }[];
   value: Value;
   onChange(value: Value): void;
+  /** The selected tab takes the focus. For tabs that are mounted anew when their panel changes. */
+  focused?: boolean;
 }
 
-export function Tabs<Value extends string>({ label, tabs, value, onChange }: TabsProps<Value>) {
+export function Tabs<Value extends string>({ label, tabs, value, onChange, focused }: TabsProps<Value>) {
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} onKeyDown={moveFocusByArrows} style={styles.tabs}>
@@ -21,6 +23,7 @@ export function Tabs<Value extends string>({ label, tabs, value, onChange }: Tab
         return (
           <Touchable
             key={tab.value}
+            ref={selected && focused ? takeFocus : undefined}
             role="tab"
             aria-selected={selected}
             skipTab={!selected}

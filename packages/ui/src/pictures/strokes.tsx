@@ -42,7 +42,6 @@ export function Strokes({ width, height, strokes, cover, ref }: StrokesProps) {
       >
         {strokes.map(({ ink, points }, index) => (
           <Path
-            // biome-ignore lint/suspicious/noArrayIndexKey: strokes come and go only at the end.
             key={index}
             d={pathOf(points)}
             fill="none"

@@ -47,7 +47,7 @@ export function ProjectPhotos({ projectId, header }: { projectId: string; header
       )}
       <View style={styles.row}>
         {photos.map((row, column) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: a recycled row must keep its tiles.
+          // By column, so that a recycled row keeps its tiles.
           <PhotoTile key={column} row={row} width={`${100 / columns}%`} onOpen={show} />
         ))}
       </View>

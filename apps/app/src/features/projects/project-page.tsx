@@ -2,12 +2,16 @@ import { customer } from '@trades/domain/customers/customer';
 import { project } from '@trades/domain/projects/project';
 import { isAdmin } from '@trades/kernel';
 import { Screen, Stack, Tabs, useTheme } from '@trades/ui';
+import { useState } from 'react';
 import { useRow } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useActor } from '../../platform/session/device-context';
 import { DocumentList } from '../invoicing/list/document-list';
 import { ProjectMeasurements } from '../measurements/project-measurements';
+import { AddPhotos } from '../media/add-photos';
+import { AttachFiles, ProjectAttachments } from '../media/project-attachments';
+import { ProjectPhotos } from '../media/project-photos';
 import { ProjectCrew } from '../planning/project-crew';
 import { MissingRecordScreen } from '../shell/dead-ends';
 import { ClockButton } from '../time/clock-button';
@@ -17,9 +21,12 @@ import { ProjectSummary } from './project-summary';
 import { ProjectTasks } from './tasks/project-tasks';
 import { texts } from './texts';
 
+// A `Scrolling` panel is a long list, which takes what stands above it as its header.
 const CREW_TABS = [
   { name: 'tasks', Panel: ProjectTasks },
   { name: 'measurements', Panel: ProjectMeasurements },
+  { name: 'photos', Scrolling: ProjectPhotos, Action: AddPhotos },
+  { name: 'plans', Panel: ProjectAttachments, Action: AttachFiles },
   { name: 'crew', Panel: ProjectCrew },
   { name: 'hours', Panel: ProjectHours },
 ] as const;
@@ -28,35 +35,58 @@ const OFFICE_TABS = [...CREW_TABS, { name: 'documents', Panel: DocumentList }] a
 export function ProjectPage({ id, listHref }: { id: string; listHref: string }) {
   const t = useTexts(texts);
   const forOffice = isAdmin(useActor());
-  const atDesk = useTheme().isOffice && forOffice;
+  const { isOffice, size } = useTheme();
+  const atDesk = isOffice && forOffice;
   const row = useRow(project, id);
   const client = useRow(customer, row?.customerId);
   const [tabName, setTabName] = useUrlState('tab', CREW_TABS[0].name as string);
+  const [tabChosen, setTabChosen] = useState(false);
   if (row === undefined) return null;
   if (!row)
     return <MissingRecordScreen kind={t('project')} title={t('missing')} text={t('missingText')} back={listHref} />;
 
   const tabs = forOffice ? OFFICE_TABS : CREW_TABS;
   const shown = tabs.find(({ name }) => name === tabName) ?? tabs[0];
+  const tabBar = (
+    <Tabs
+      label={t('project')}
+      tabs={tabs.map(({ name }) => ({ value: name, label: t(`tab.${name}`) }))}
+      value={shown.name}
+      focused={tabChosen}
+      onChange={(name) => {
+        setTabChosen(true);
+        setTabName(name);
+      }}
+    />
+  );
+  const header = (
+    <Stack gap={isOffice ? 8 : 6}>
+      <ProjectSummary row={row} customer={client} />
+      {tabBar}
+    </Stack>
+  );
+  const clock = !atDesk && row.status !== 'archived' && <ClockButton projectId={id} />;
   return (
     <Screen
       title={row.title}
       back={listHref}
       actions={forOffice && <ProjectActions row={row} listHref={listHref} />}
-      mainAction={!atDesk && row.status !== 'archived' && <ClockButton projectId={id} />}
+      mainAction={'Action' in shown ? <shown.Action projectId={id} variant="primary" /> : clock}
+      layout={'Scrolling' in shown ? 'fill' : 'page'}
     >
-      <ProjectSummary row={row} customer={client} />
-      <Stack gap={5}>
-        <Tabs
-          label={t('project')}
-          tabs={tabs.map(({ name }) => ({ value: name, label: t(`tab.${name}`) }))}
-          value={shown.name}
-          onChange={setTabName}
+      {'Scrolling' in shown ? (
+        <shown.Scrolling
+          projectId={id}
+          header={<Stack style={{ padding: size.gutter, paddingBottom: 0 }}>{header}</Stack>}
         />
-        <Stack role="tabpanel" aria-label={t(`tab.${shown.name}`)} gap={8}>
-          <shown.Panel projectId={id} />
+      ) : (
+        <Stack gap={5}>
+          {header}
+          <Stack role="tabpanel" aria-label={t(`tab.${shown.name}`)} gap={8}>
+            <shown.Panel projectId={id} />
+          </Stack>
         </Stack>
-      </Stack>
+      )}
     </Screen>
   );
 }
