@@ -1,0 +1,218 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { linkMedia } from '@trades/domain/media/api';
+import { attachment } from '@trades/domain/media/attachment';
+import { photo } from '@trades/domain/media/photo';
+import { task } from '@trades/domain/projects/task';
+import sharp from 'sharp';
+import { afterAll, expect, test } from 'vitest';
+import { allSent, DESK, openApp, PHONE } from '../support/browser';
+import { createAttachment, createPhoto, hashOf, pdfOf, siteFor, upload } from '../support/media';
+import { picture, sidewaysWithGps } from '../support/pictures';
+import { eventually, startTestServer } from '../support/server';
+import { addWorker, setUpFirm } from '../support/server-builders';
+
+const SAMPLES = '../shared/samples/photos';
+const hasSamples = existsSync(SAMPLES);
+
+const server = await startTestServer();
+afterAll(server.close);
+
+async function newSite() {
+  const admin = await setUpFirm(server);
+  const worker = await addWorker(server, admin);
+  const site = await siteFor(admin, worker);
+  return { admin, worker, ...site, tab: (name) => `/projects/${site.projectId}?tab=${name}` };
+}
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+const chip = (page, name) => page.getByRole('link', { name }).waitFor({ timeout: 180_000 });
+
+async function choose(page, button, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
+  await chooser.setFiles(files);
+}
+
+async function filesOnServer(admin, entity) {
+  const rows = (await admin.rows(entity)).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const files = rows.map(({ id, file }) => ({
+    entity: entity.name,
+    rowId: id,
+    field: 'file',
+    hash: file,
+    variant: 'full',
+  }));
+  const download = async (path) => path && Buffer.from(await (await fetch(server.address + path)).arrayBuffer());
+  const contents = await Promise.all((await admin.call(linkMedia, { files })).paths.map(download));
+  return rows.map((row, index) => ({ ...row, bytes: contents[index] }));
+}
+
+const filesOnDevice = (page) =>
+  page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+    const known = (await indexedDB.databases()).find(({ name }) => name.startsWith('media/'));
+    if (!known) return 0;
+    const database = await result(indexedDB.open(known.name));
+    return result(database.transaction('blobs').objectStore('blobs').count()).finally(() => database.close());
+  });
+
+async function originals() {
+  const gradient =
+    '<linearGradient id="g" y2="1"><stop stop-color="navy"/><stop offset="1" stop-color="gold"/></linearGradient>';
+  const drawn = (width, height) =>
+    sidewaysWithGps(
+      sharp(
+        Buffer.from(
+          `<svg width="${width}" height="${height}">${gradient}<rect width="100%" height="100%" fill="url(#g)"/></svg>`,
+        ),
+      ),
+    )
+      .jpeg()
+      .toBuffer();
+  const names = hasSamples ? readdirSync(SAMPLES, { recursive: true }).filter((name) => name.endsWith('.jpg')) : [];
+  const usual = hasSamples ? names.map((name) => readFileSync(join(SAMPLES, name))) : [await drawn(800, 600)];
+  return [await drawn(4000, 3000), ...Array.from({ length: 49 }, (_, index) => usual[index % usual.length])];
+}
+
+test(`50 photos queued offline outlive a killed browser, and arrive once, upright and without tags (${hasSamples ? 'real photos' : 'drawn ones: the samples are absent'})`, {
+  timeout: 400_000,
+}, async () => {
+  const { admin, worker, tab } = await newSite();
+  const given = await originals();
+  const browser = await openApp(server, worker, PHONE, tab('photos'));
+  await browser.goOffline();
+  await choose(
+    browser.page,
+    'Choose photos',
+    given.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
+  await chip(browser.page, '50 waiting');
+  await browser.kill();
+
+  const page = await browser.launch();
+  await page.goto(tab('photos'));
+  await chip(page, 'All sent');
+  const arrived = await filesOnServer(admin, photo);
+  expect(arrived).toHaveLength(50);
+  expect(arrived[0]).toMatchObject({ width: 1536, height: 2048 });
+  const glance = (bytes) =>
+    sharp(bytes, { autoOrient: true }).resize(4, 4, { fit: 'fill' }).greyscale().raw().toBuffer();
+  for (const [index, { bytes, file, width, height }] of arrived.entries()) {
+    const stored = await sharp(bytes).metadata();
+    // The same hash, so it was the device that removed the tags.
+    expect([hashOf(bytes), stored.width, stored.height, stored.exif]).toEqual([file, width, height, undefined]);
+    const [seen, meant] = await Promise.all([bytes, given[index]].map(glance));
+    expect(Math.max(...[...seen].map((grey, at) => Math.abs(grey - meant[at])))).toBeLessThan(12);
+  }
+});
+
+test('an upload that a kill interrupted goes on from where it was', async () => {
+  const { admin, worker, tab } = await newSite();
+  const plan = pdfOf(3_500_000);
+  const browser = await openApp(server, worker, PHONE, tab('plans'));
+  const offsetOf = (request) => request.headers()['upload-offset'];
+  await browser.context.route(
+    '**/media/upload/*',
+    (route) => offsetOf(route.request()) === '2000000' || route.continue(),
+  );
+  const stalled = browser.page.waitForRequest((request) => offsetOf(request) === '2000000');
+  await choose(browser.page, 'Attach files', { name: 'Ground floor.pdf', mimeType: 'application/pdf', buffer: plan });
+  await stalled;
+  expect(await browser.page.getByRole('progressbar', { name: 'Uploading' }).getAttribute('aria-valuenow')).toBe('57');
+  await browser.kill();
+
+  const page = await browser.launch();
+  const offsets = [];
+  page.on('request', (request) => request.method() === 'PATCH' && offsets.push(offsetOf(request)));
+  await page.goto(tab('plans'));
+  await allSent(page);
+  expect(offsets).toEqual(['2000000', '3000000']);
+  expect((await filesOnServer(admin, attachment)).map(({ bytes }) => hashOf(bytes))).toEqual([hashOf(plan)]);
+});
+
+test('a file that is too large, cut off or no PDF is refused in words, and holds up nothing', async () => {
+  const { admin, tab } = await newSite();
+  const contents = {
+    'Huge.pdf': pdfOf(50_000_001),
+    'Cut.pdf': pdfOf(9000).subarray(0, 5000),
+    'Page.pdf': '<html>Please sign in</html>',
+    'Good.pdf': pdfOf(9000),
+  };
+  const pathOf = (name) => join(server.settings.dataDir, name);
+  for (const [name, bytes] of Object.entries(contents)) await writeFile(pathOf(name), bytes);
+  const { page } = await openApp(server, admin, DESK, tab('plans'));
+  await choose(page, 'Attach files', Object.keys(contents).map(pathOf));
+  await page.getByText('Huge.pdf was not added. The file is too large. The limit is 50 MB.').waitFor();
+
+  await page.getByRole('link', { name: '2 need attention' }).click();
+  await eventually(async () => expect((await filesOnServer(admin, attachment)).at(-1).bytes).toHaveLength(9000));
+  for (const reason of ['The file is incomplete', 'not one of these formats: PDF, JPG, PNG, WEBP']) {
+    await press(page.getByRole('group').filter({ hasText: reason }), 'Discard');
+    await press(page.getByRole('dialog'), 'Discard');
+  }
+  await allSent(page);
+  expect(await admin.rows(attachment)).toMatchObject([{ name: 'Good.pdf' }]);
+});
+
+test('the office sees a photo arrive, captions it, draws on it, and takes a deletion back', async () => {
+  const { admin, worker, projectId, tab } = await newSite();
+  const jpeg = await picture().jpeg().toBuffer();
+  const file = await createPhoto(worker, projectId, jpeg);
+  await createPhoto(worker, projectId, await picture().jpeg().toBuffer());
+  const { page } = await openApp(server, admin, DESK, tab('photos'));
+  await page.getByText('Not received yet').nth(1).waitFor();
+  await upload(server.address, worker, file, jpeg);
+  await page.getByTestId('thumbnail').waitFor();
+
+  await page
+    .getByRole('button', { name: /^Photo of/ })
+    .first()
+    .click();
+  await page.getByRole('dialog', { name: '1 of 2' }).waitFor();
+  await page.keyboard.press('ArrowRight');
+  await page.getByRole('dialog', { name: '2 of 2' }).waitFor();
+  await press(page, 'Caption');
+  await page.getByRole('textbox', { name: 'Caption' }).fill('Bare wire');
+  await page.keyboard.press('Enter');
+  await press(page, 'Draw');
+  const canvas = page.getByRole('img', { name: 'Draw on the photo' });
+  await canvas.dragTo(canvas, { targetPosition: { x: 10, y: 10 }, steps: 5 });
+  await press(page, 'Done');
+  await press(page, 'More actions');
+  await page.getByRole('menuitem', { name: 'Delete' }).click();
+  await page.getByText('Photo deleted').waitFor();
+  await press(page, 'Undo');
+  await page.getByRole('dialog', { name: '1 of 2' }).waitFor();
+  await page.keyboard.press('Escape');
+
+  await allSent(page);
+  const [{ caption, authorId, strokes, bytes }] = (await filesOnServer(admin, photo)).filter(
+    ({ id }) => id === file.rowId,
+  );
+  expect([caption, authorId, hashOf(bytes), strokes.length]).toEqual(['Bare wire', worker.userId, file.hash, 1]);
+  expect(strokes[0].points[0]).toEqual([expect.closeTo(400, -1), expect.closeTo(300, -1)]);
+  expect(Math.max(...strokes[0].points.at(-1))).toBeLessThan(20);
+});
+
+test('plans and the photos that were seen work offline, and leave the phone with the project', async () => {
+  const { admin, worker, projectId, taskId, tab } = await newSite();
+  const [jpeg, png] = await Promise.all([picture().jpeg().toBuffer(), picture(64, 48).png().toBuffer()]);
+  await upload(server.address, admin, await createPhoto(admin, projectId, jpeg), jpeg);
+  await upload(server.address, admin, await createAttachment(admin, projectId, png, 'Cellar.png'), png);
+  const { page, goOffline, goOnline } = await openApp(server, worker, PHONE, tab('photos'));
+  await eventually(async () => expect(await filesOnDevice(page)).toBe(2));
+
+  await goOffline();
+  await page.reload();
+  await page.getByTestId('thumbnail').waitFor();
+  await page.getByRole('tab', { name: 'Plans' }).click();
+  const [viewer] = await Promise.all([page.waitForEvent('popup'), page.getByText('Cellar.png').click()]);
+  await eventually(async () => expect(await viewer.title()).toContain('64×48'));
+  await viewer.close();
+
+  await admin.patch(task, taskId, { assigneeId: null });
+  await goOnline();
+  await eventually(async () => expect(await filesOnDevice(page)).toBe(0));
+});
