@@ -87,6 +87,11 @@ async function pageOf(sources: Sources, topic: Topic, { row, exists }: Recalled)
   return undefined;
 }
 
+export async function nameOfRecord(sources: Sources, entityName: string, id: string): Promise<string> {
+  const topic = topicOfEntity(entityName);
+  return topic ? nameOf(sources, topic, (await recall(sources, topic.entity, id)).row) : '';
+}
+
 /** An operation in the user's words. */
 export async function describe(sources: Sources, { operation, effects }: OutboxItem): Promise<Description> {
   const t = texts[sources.language];

@@ -1,4 +1,4 @@
-import { type Connection, dueUploads, needsAttention, type OutboxItem } from '@trades/sync/device';
+import { type Connection, dueUploads, needsAttention, type OutboxItem, type Upload } from '@trades/sync/device';
 import {
   Button,
   Downloading,
@@ -17,6 +17,7 @@ import { useFormat, useTexts } from '../../platform/language';
 import { useDevice, useSyncState } from '../../platform/session/device-context';
 import { OperationRow } from './operation-row';
 import { texts } from './texts';
+import { UploadRow } from './upload-row';
 
 const PAGE_LENGTH = 30;
 
@@ -40,7 +41,7 @@ export function SyncScreen() {
   const { isOffice } = useTheme();
   const syncState = useSyncState();
   const { connection, outbox, download, syncedAt } = syncState;
-  const files = dueUploads(syncState).length;
+  const unsent = [...outbox, ...dueUploads(syncState)];
   const state = shown(connection);
   return (
     <Screen
@@ -56,25 +57,24 @@ export function SyncScreen() {
         </Text>
       </Stack>
       {download && <Downloading {...download} />}
-      <Operations title={t('attention')} items={outbox.filter(needsAttention)} />
-      <Operations title={t('waiting')} items={outbox.filter((item) => !needsAttention(item))} />
-      {files > 0 && <Notice tone="waiting" icon="unsent" text={t('files', { count: files })} />}
-      {outbox.length + files === 0 && !download && (
-        <EmptyState icon="sent" title={t('nothing')} text={t('nothingText')} />
-      )}
+      <Operations title={t('attention')} items={unsent.filter(needsAttention)} />
+      <Operations title={t('waiting')} items={unsent.filter((item) => !needsAttention(item))} />
+      {unsent.length === 0 && !download && <EmptyState icon="sent" title={t('nothing')} text={t('nothingText')} />}
     </Screen>
   );
 }
 
-function Operations({ title, items }: { title: string; items: OutboxItem[] }) {
+function Operations({ title, items }: { title: string; items: (OutboxItem | Upload)[] }) {
   const t = useTexts(texts);
   const [length, setLength] = useState(PAGE_LENGTH);
   if (items.length === 0) return null;
   return (
     <Section title={title} flush>
-      {items.slice(0, length).map((item) => (
-        <OperationRow key={item.id} item={item} />
-      ))}
+      {items
+        .slice(0, length)
+        .map((item) =>
+          'operation' in item ? <OperationRow key={item.id} item={item} /> : <UploadRow key={item.id} upload={item} />,
+        )}
       {items.length > length && (
         <Button
           label={t('showMore', { rest: items.length - length })}

@@ -41,8 +41,6 @@ export const texts = defineTexts({
     emptied: '(empty)',
     yes: 'Yes',
     no: 'No',
-    files_one: '{{count}} photo or file has not been uploaded yet.',
-    files_other: '{{count}} photos or files have not been uploaded yet.',
   },
   de: {
     syncList: 'Abgleich',
@@ -84,7 +82,5 @@ export const texts = defineTexts({
     emptied: '(leer)',
     yes: 'Ja',
     no: 'Nein',
-    files_one: '{{count}} Foto oder Datei ist noch nicht hochgeladen.',
-    files_other: '{{count}} Fotos oder Dateien sind noch nicht hochgeladen.',
   },
 });

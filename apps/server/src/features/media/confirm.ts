@@ -1,5 +1,5 @@
 import { confirmFile, type RecordFile, UPLOAD_PATH } from '@trades/domain/media/api';
-import { model } from '@trades/domain/model';
+import { declarationOf } from '@trades/domain/media/declaration';
 import { type Reader, Refusal, refuse } from '@trades/kernel';
 import pLimit from 'p-limit';
 import type { Services } from '../../platform/feature';
@@ -11,12 +11,6 @@ import { type Unfinished, uploadName } from './unfinished';
 
 // Each holds its whole file in memory.
 const CHECKS_AT_ONCE_MAX = 2;
-
-export function declarationOf(file: RecordFile) {
-  const entity = model.entities.find(({ name }) => name === file.entity);
-  const kind = entity?.fields[file.field]?.file;
-  return entity && kind ? { entity, kind } : refuse('input.invalid', { fields: ['entity', 'field'] });
-}
 
 /** Whoever has the bytes that a record names may hand them in, even if they can no longer see the record. */
 export async function isWanted(read: Reader, file: RecordFile): Promise<boolean> {

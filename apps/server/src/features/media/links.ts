@@ -1,10 +1,10 @@
 import { linkMedia, type RecordFile } from '@trades/domain/media/api';
+import { declarationOf } from '@trades/domain/media/declaration';
 import { EXTENSIONS } from '@trades/domain/media/kinds';
 import type { Actor } from '@trades/kernel';
 import type { Services } from '../../platform/feature';
 import { signLink } from '../../platform/files/links';
 import type { Http } from '../../platform/http/routes';
-import { declarationOf } from './confirm';
 import { findStored } from './stored';
 
 export function linkRoute({ serve }: Http, { db, sync, secrets }: Services): void {

@@ -1,4 +1,5 @@
 import { recordFile, UPLOAD_PATH } from '@trades/domain/media/api';
+import { declarationOf } from '@trades/domain/media/declaration';
 import { checkSize } from '@trades/domain/media/kinds';
 import { refuse } from '@trades/kernel';
 import { ERRORS, Metadata, Server } from '@tus/server';
@@ -7,7 +8,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Services } from '../../platform/feature';
 import { BEARER, type Http } from '../../platform/http/routes';
-import { declarationOf, isWanted } from './confirm';
+import { isWanted } from './confirm';
 import { prefixOf, type Unfinished, uploadName } from './unfinished';
 
 const creationHeaders = z.looseObject({
