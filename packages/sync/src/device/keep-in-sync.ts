@@ -13,7 +13,8 @@ export function keepInSync(device: Pick<Device, 'sync' | 'subscribe' | 'getState
     const position = device.getState().outbox.at(-1)?.position ?? 0;
     if (position <= newestPosition) return;
     newestPosition = position;
-    nudge();
+    // Otherwise ten photos without a signal would be ten failed attempts, and flag the first.
+    if (device.getState().connection !== 'offline') nudge();
   });
 
   return {
