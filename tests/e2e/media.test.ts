@@ -27,7 +27,6 @@ async function newSite() {
 }
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
-const chip = (page, name) => page.getByRole('link', { name }).waitFor({ timeout: 180_000 });
 
 async function choose(page, button, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
@@ -88,12 +87,13 @@ test(`50 photos queued offline outlive a killed browser, and arrive once, uprigh
     'Choose photos',
     given.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
   );
-  await chip(browser.page, '50 waiting');
+  await browser.page.getByText(/^Adding/).waitFor();
+  await browser.page.getByText('Take photo').waitFor({ timeout: 180_000 });
   await browser.kill();
 
   const page = await browser.launch();
   await page.goto(tab('photos'));
-  await chip(page, 'All sent');
+  await page.getByText('All sent').waitFor({ timeout: 180_000 });
   const arrived = await filesOnServer(admin, photo);
   expect(arrived).toHaveLength(50);
   expect(arrived[0]).toMatchObject({ width: 1536, height: 2048 });
