@@ -1,10 +1,12 @@
+import { document } from '@trades/domain/invoicing/document';
+import { documentLine } from '@trades/domain/invoicing/line';
 import { Downloading, EmptyState, Screen } from '@trades/ui';
 import { useLocalSearchParams } from 'expo-router';
+import { Stranded } from '../../platform/forms/stranded';
+import { useEdits } from '../../platform/forms/use-edits';
 import { useTexts } from '../../platform/language';
 import { useSyncState } from '../../platform/session/device-context';
 import { EditorScreen } from './editor/editor-screen';
-import { Stranded } from './editor/stranded';
-import { useEdits } from './editor/use-edits';
 import { IssuedScreen } from './issued/issued-screen';
 import { Refused } from './refused';
 import { texts } from './texts';
@@ -18,13 +20,13 @@ export function DocumentScreen() {
 function OneDocument({ id }: { id: string }) {
   const t = useTexts(texts);
   const draft = useDraftRows(id);
-  const edits = useEdits(id);
+  const edits = useEdits(document, id, documentLine);
   if (draft === undefined) return null;
 
   const notices = (
     <>
       {draft && <Refused draft={draft} />}
-      <Stranded draft={draft} edits={edits} />
+      <Stranded editable={draft?.document.status === 'draft' ? [draft.document, ...draft.lines] : []} edits={edits} />
     </>
   );
   if (draft?.document.status === 'draft') return <EditorScreen stored={draft} edits={edits} notices={notices} />;

@@ -3,17 +3,17 @@ import { usualTermDays } from '@trades/domain/invoicing/draft';
 import { Columns, Select, Stack } from '@trades/ui';
 import { useState } from 'react';
 import { DateField, DecimalField } from '../../../platform/forms';
+import { SavedText } from '../../../platform/forms/saved-text';
 import { isDecimal } from '../../../platform/forms/spelled-fields';
+import { useBind } from '../../../platform/forms/use-edits';
 import { useTexts } from '../../../platform/language';
 import { CustomerDialog } from '../../customers/customer-dialog';
 import { useCustomerOptions } from '../../customers/options';
 import { listKindOf } from '../paths';
 import { texts as sharedTexts } from '../texts';
 import { useProjectsOf } from '../use-projects-of';
-import { SavedText } from './saved-text';
 import { texts } from './texts';
 import type { Editing } from './use-editing';
-import { useBind } from './use-edits';
 import { useFocusAt } from './use-focus-at';
 
 export function HeadFields({ editing: { draft, edits, typed, spot } }: { editing: Editing }) {

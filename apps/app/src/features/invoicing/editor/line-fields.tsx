@@ -4,12 +4,12 @@ import { taxLabel } from '@trades/domain/invoicing/tax-words';
 import { WORDS } from '@trades/domain/invoicing/words';
 import { unitLabel, unitsFor } from '@trades/domain/measurements/units';
 import { Menu } from '@trades/ui';
+import type { Edit, Edits } from '../../../platform/forms/edits';
+import { useBind } from '../../../platform/forms/use-edits';
 import { useFormat, useLanguage, useTexts } from '../../../platform/language';
 import { useCompany } from '../../../platform/session/device-context';
-import type { Edit, Edits } from './edits';
 import { texts } from './texts';
 import type { Editing, LineActions, Spot } from './use-editing';
-import { useBind } from './use-edits';
 
 export interface LineProps {
   line: DocumentLine;

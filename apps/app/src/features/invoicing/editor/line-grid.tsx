@@ -5,9 +5,9 @@ import { makeStyles, Select, space, Text, useTheme, WhenNear } from '@trades/ui'
 import { memo, type ReactNode } from 'react';
 import { type TextInputKeyPressEvent, View } from 'react-native';
 import { DecimalField } from '../../../platform/forms';
+import { SavedText } from '../../../platform/forms/saved-text';
 import { useFormat, useLanguage, useTexts } from '../../../platform/language';
 import { LineMenu, type LineProps, linePropsOf, useLineFields } from './line-fields';
-import { SavedText } from './saved-text';
 import { texts } from './texts';
 import type { Editing } from './use-editing';
 import { useFocusAt } from './use-focus-at';

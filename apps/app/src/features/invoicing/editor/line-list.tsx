@@ -5,9 +5,9 @@ import { unitLabel } from '@trades/domain/measurements/units';
 import { Button, Columns, Dialog, Facts, ListRow, Select, Status } from '@trades/ui';
 import { memo } from 'react';
 import { DecimalField } from '../../../platform/forms';
+import { SavedText } from '../../../platform/forms/saved-text';
 import { useFormat, useLanguage, useTexts } from '../../../platform/language';
 import { LineMenu, type LineProps, linePropsOf, useLineFields } from './line-fields';
-import { SavedText } from './saved-text';
 import { texts } from './texts';
 import type { Editing } from './use-editing';
 

@@ -5,6 +5,7 @@ import { documentLine } from '@trades/domain/invoicing/line';
 import { present } from '@trades/domain/invoicing/print/voice';
 import { Button, Icon, Inline, Section, Stack, Text } from '@trades/ui';
 import { useState } from 'react';
+import { useEditError } from '../../../platform/forms/use-edits';
 import { useLanguage, useTexts } from '../../../platform/language';
 import { tabOf } from '../../company/tabs';
 import { CustomerDialog } from '../../customers/customer-dialog';
@@ -12,7 +13,6 @@ import { listKindOf } from '../paths';
 import { texts as sharedTexts } from '../texts';
 import { texts } from './texts';
 import type { Editing, Spot } from './use-editing';
-import { useEditError } from './use-edits';
 
 const SHOWN_MAX = 12;
 

@@ -11,6 +11,7 @@ import { useRef, useState } from 'react';
 import { openFile } from '../../../platform/browser/files';
 import { DateField, useAction } from '../../../platform/forms';
 import { useDraft } from '../../../platform/forms/drafts';
+import { useBind } from '../../../platform/forms/use-edits';
 import { useExplain, useFormat, useLanguage, useTexts } from '../../../platform/language';
 import { useDevice, useSyncState } from '../../../platform/session/device-context';
 import { NoMail } from '../no-mail';
@@ -21,7 +22,6 @@ import { usePdf } from '../use-pdf';
 import { Obstacles, useObstacles } from './obstacles';
 import { texts } from './texts';
 import type { Editing } from './use-editing';
-import { useBind } from './use-edits';
 
 type Channel = 'mail' | 'print';
 

@@ -8,12 +8,12 @@ import { workedMinutes } from '@trades/domain/time/shift';
 import { type TimeEntry, timeEntry } from '@trades/domain/time/time-entry';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useAction } from '../../../platform/forms';
+import { type Edits, withEdits } from '../../../platform/forms/edits';
+import { useTyped } from '../../../platform/forms/use-edits';
 import { useTexts } from '../../../platform/language';
 import { useOpenDevice } from '../../../platform/session/device-context';
 import { useToday } from '../../../platform/session/use-today';
-import { type Edits, withEdits } from './edits';
 import { texts } from './texts';
-import { useTyped } from './use-edits';
 
 /** The cell to focus in the office, or the line to open on a phone. Each new object is a new wish. */
 export interface Spot {

@@ -1,15 +1,13 @@
-import type { Draft } from '@trades/domain/invoicing/draft';
 import { Button, Notice } from '@trades/ui';
-import { useExplain, useTexts } from '../../../platform/language';
-import { texts } from '../texts';
+import { useExplain, useTexts } from '../language';
 import type { Edit, Edits } from './edits';
+import { texts } from './texts';
 import { useTyped } from './use-edits';
 
-/** Keeps in sight what was being typed when a colleague deleted its line, or issued the document. */
-export function Stranded({ draft, edits }: { draft: Draft | null; edits: Edits }) {
+/** Keeps in sight what was being typed when a colleague deleted its line, or locked the record. */
+export function Stranded({ editable, edits }: { editable: readonly { id: string }[]; edits: Edits }) {
   const t = useTexts(texts);
   const explain = useExplain();
-  const editable = draft?.document.status === 'draft' ? [draft.document, ...draft.lines] : [];
   const isStranded = ({ rowId, failure }: Edit) => failure && !editable.some(({ id }) => id === rowId);
   const stranded = useTyped(edits).filter(isStranded);
   if (!stranded[0]) return null;

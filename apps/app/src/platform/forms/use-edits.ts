@@ -1,19 +1,19 @@
 import type { Entity, Row } from '@trades/kernel';
 import { refusal } from '@trades/sync/protocol';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { describeIssue } from '../../../platform/forms/describe-issue';
-import { useDraft } from '../../../platform/forms/drafts';
-import { isDecimal } from '../../../platform/forms/spelled-fields';
-import { texts as formTexts } from '../../../platform/forms/texts';
-import { useExplain, useTexts } from '../../../platform/language';
-import { useDevice } from '../../../platform/session/device-context';
+import { useExplain, useTexts } from '../language';
+import { useDevice } from '../session/device-context';
+import { describeIssue } from './describe-issue';
+import { useDraft } from './drafts';
 import { createEdits, type Edit, type Edits } from './edits';
+import { isDecimal } from './spelled-fields';
+import { texts as formTexts } from './texts';
 
-/** Saves what an earlier visit left behind, and on leaving what this one has typed. */
-export function useEdits(documentId: string): Edits {
+/** For a record and its lines. Saves what an earlier visit left behind, and on leaving what this one has typed. */
+export function useEdits(head: Entity, id: string, lines: Entity): Edits {
   const device = useDevice();
-  const kept = useDraft(`document/${documentId}`);
-  const [edits] = useState(() => createEdits(documentId, device, kept));
+  const kept = useDraft(`${head.name}/${id}`);
+  const [edits] = useState(() => createEdits((rowId) => (rowId === id ? head : lines), device, kept));
   useEffect(() => {
     void edits.save();
     return () => void edits.save();

@@ -1,9 +1,7 @@
-import { document } from '@trades/domain/invoicing/document';
-import { documentLine } from '@trades/domain/invoicing/line';
 import type { Entity } from '@trades/kernel';
 import type { Device } from '@trades/sync/device';
 import pLimit from 'p-limit';
-import type { useDraft } from '../../../platform/forms/drafts';
+import type { useDraft } from './drafts';
 
 const SAVE_AFTER_PAUSE_MS = 1500;
 
@@ -21,10 +19,14 @@ export interface Edit {
 export type Edits = ReturnType<typeof createEdits>;
 
 /**
- * What has been typed into a draft and is not in its rows yet. Each key is `kept` at once, since a
+ * What has been typed on a page that saves by itself, and is not in its rows yet. Each key is `kept` at once, since a
  * closing tab waits for no database. The outbox gets it after a pause, or on `save`.
  */
-export function createEdits(documentId: string, device: Pick<Device, 'patch'>, kept: ReturnType<typeof useDraft>) {
+export function createEdits(
+  entityOf: (rowId: string) => Entity,
+  device: Pick<Device, 'patch'>,
+  kept: ReturnType<typeof useDraft>,
+) {
   const listeners = new Set<() => void>();
   const oneAtATime = pLimit(1);
   let all = (kept.read().edits ?? []) as readonly Edit[];
@@ -40,7 +42,7 @@ export function createEdits(documentId: string, device: Pick<Device, 'patch'>, k
 
   /** Field by field, so that one bad cell holds no other back. */
   async function saveWithItsGroup({ rowId, field }: Edit): Promise<void> {
-    const entity: Entity = rowId === documentId ? document : documentLine;
+    const entity = entityOf(rowId);
     const fields = entity.together?.find((group) => group.includes(field)) ?? [field];
     const group = unsaved().filter((edit) => edit.rowId === rowId && fields.includes(edit.field));
     if (group.length === 0) return;
