@@ -29,10 +29,27 @@ create table signatures (
   project_id uuid not null,
   purpose text not null,
   subject_id uuid not null,
+  shown jsonb not null,
   content_hash text not null,
   signer_name text not null,
-  image_hash text not null,
+  image text not null,
   signed_at timestamptz not null,
-  foreign key (company_id, project_id) references projects initially deferred
+  witness_id uuid not null,
+  foreign key (company_id, project_id) references projects initially deferred,
+  foreign key (company_id, witness_id) references users initially deferred
 );
 create index on signatures (company_id, project_id);
+create index on signatures (company_id, subject_id);
+
+-- `seq` may move on, as it does when a row's file arrives.
+create function keep_signed() returns trigger language plpgsql as $$
+begin
+  if tg_op = 'UPDATE' and to_jsonb(new) - '{seq,edits}'::text[] = to_jsonb(old) - '{seq,edits}'::text[] then
+    return null;
+  end if;
+  raise exception 'A signature and what it signs cannot be changed (% on %)', tg_op, tg_table_name
+    using errcode = 'restrict_violation';
+end $$;
+
+create trigger freeze_signed after update or delete on signatures for each row execute function keep_signed();
+create trigger keep_all before truncate on signatures execute function keep_signed();

@@ -10,7 +10,7 @@ import { assignment } from './planning/assignment';
 import { project } from './projects/project';
 import { task } from './projects/task';
 import { report, reportItem } from './reports/report';
-import { signature } from './reports/signature';
+import { signature } from './signatures/signature';
 import { changeMember } from './team/change-member';
 import { invitation } from './team/invitation';
 import { user } from './team/user';
@@ -35,10 +35,11 @@ export const model: Model = {
     overtimeAdjustment,
     report,
     reportItem,
-    signature,
     ...measurements.entities,
     photo,
     attachment,
+    // Saved after a report's items and photos, which the database freezes once it has their signature.
+    signature,
     ...invoicing.entities,
   ],
   commands: [

@@ -9,6 +9,7 @@ import { refusals as measurements } from '../measurements/refusals';
 import { refusals as media } from '../media/refusals';
 import { refusals as planning } from '../planning/refusals';
 import { refusals as projects } from '../projects/refusals';
+import { refusals as signatures } from '../signatures/refusals';
 import { refusals as sync } from '../sync/refusals';
 import { refusals as team } from '../team/refusals';
 import { refusals as time } from '../time/refusals';
@@ -23,6 +24,7 @@ const FEATURES = [
   media,
   planning,
   projects,
+  signatures,
   sync,
   team,
   time,
