@@ -6,6 +6,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { setUpLink } from '../../apps/server/src/features/accounts/set-up';
 import { drawDemoLogo } from '../../apps/server/src/features/demo/firm';
 import { allSent, DESK, openApp, openBrowser, PHONE } from '../support/browser';
+import { field, fill, press, see, submit } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, newAddress, PASSWORD, setUpFirm, signedIn, tokenIn } from '../support/server-builders';
 import { startSmtpListener } from '../support/smtp';
@@ -20,19 +21,7 @@ beforeAll(async () => {
 });
 afterAll(() => Promise.all([server.close(), smtp.close()]));
 
-const field = (page, label) => page.getByLabel(label, { exact: true });
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const see = (page, text) => page.getByText(text).waitFor();
 const linkIn = (mail) => mail.text.match(/http\S+/)[0];
-
-async function fill(page, values) {
-  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
-}
-
-async function submit(page, values) {
-  await fill(page, values);
-  await page.keyboard.press('Enter');
-}
 
 async function chooseFor(page, name, action) {
   await press(page, `Actions for ${name}`);
@@ -50,12 +39,10 @@ test('on a new server without mail, the set-up link leads to Home, and a worker 
   const { page } = await openBrowser(fresh);
   await page.goto('/');
   await see(page, 'This server is not set up yet');
-  //S page pending
 
   await page.goto(await setUpLink(fresh));
   await submit(page, { 'Your name': 'Petra Brandt', 'E-mail address': 'Petra@brandt.example', Password: 'short' });
   await see(page, 'Use at least 10 characters.');
-  //S page setup1
   expect(
     await page.evaluate(() =>
       navigation
@@ -69,7 +56,6 @@ test('on a new server without mail, the set-up link leads to Home, and a worker 
   await field(page, 'Country').press('G');
   await page.keyboard.type('ermany');
   await page.getByRole('option', { name: 'Germany' }).click();
-  //S page setup2
   await submit(page, {
     'Company name': 'Malerbetrieb Brandt',
     'Street and number': 'Lindenstraße 12',
@@ -81,7 +67,6 @@ test('on a new server without mail, the set-up link leads to Home, and a worker 
   await press(page, 'Continue');
   await pickLogo(page, 'Choose a logo', await drawDemoLogo());
   await see(page, 'Replace logo');
-  //S page setup3
   await press(page, 'Finish set-up');
   await allSent(page);
   expect(new URL(page.url()).pathname).toBe('/');
@@ -101,23 +86,18 @@ test('on a new server without mail, the set-up link leads to Home, and a worker 
   ]);
 
   await page.getByRole('navigation').getByRole('link', { name: 'Team' }).click();
-  //S page team-empty
   await press(page, 'Invite');
-  //S page invite
   await submit(page, { Name: 'Jonas Weber', 'E-mail address': 'jonas@brandt.example' });
   await see(page, 'No mail was sent');
-  //S page link
   const link = await field(page, 'Link').inputValue();
   await page.goto(link);
   await see(page, 'signed in as Petra Brandt');
-  //S page already
   await press(page, 'Stay signed in');
   await allSent(page);
 
   const { page: phone } = await openBrowser(fresh, { ...PHONE, locale: 'de-DE' });
   await phone.goto(link);
   await see(phone, 'Willkommen bei Malerbetrieb Brandt');
-  //S phone p-join
   expect(await phone.getByRole('link', { name: 'In der App öffnen' }).getAttribute('href')).toBe(
     `trades://join?server=${encodeURIComponent(fresh.url)}&token=${tokenIn(link)}`,
   );
@@ -128,13 +108,10 @@ test('on a new server without mail, the set-up link leads to Home, and a worker 
   await phone.goto(link);
   await phone.getByRole('radio', { name: 'English' }).click();
   await see(phone, 'This link does not work');
-  //S phone p-dead
   await phone.goto('/more');
-  //S phone p-more
   await press(phone, 'Sign out');
   await press(phone, 'Forgot password');
   await see(phone, 'Ask the office for a password link');
-  //S phone p-forgot
   await press(phone, 'Back to sign-in');
   expect(await field(phone, 'E-mail address').inputValue()).toBe('jonas@brandt.example');
   expect(await phone.getByText('Sign in with a code').count()).toBe(0);
@@ -153,14 +130,12 @@ test('the office completes the company, sets its logo, and tests its mail server
   );
   await pickLogo(page, 'Choose a logo', await drawDemoLogo());
   await shown;
-  //S page company-logo
 
   await page.getByRole('radio', { name: 'Registered company' }).click();
   await submit(page, { 'Registered office': 'Köln', 'Register court': 'AG Köln', 'Register number': 'HRB 1' });
   await see(page, 'Your directors’ names are missing.');
   await submit(page, { Directors: 'Petra Brandt' });
   await press(page, 'Go to Billing');
-  //S page company-billing
   await submit(page, { 'Tax number': '214/5678/9012' });
   await page.getByText('Before you can issue an invoice').waitFor({ state: 'detached' });
   await eventually(async () =>
@@ -171,7 +146,6 @@ test('the office completes the company, sets its logo, and tests its mail server
   await fill(page, { 'SMTP server': '127.0.0.1', Port: `${own.port}` });
   await press(page, 'Send a test mail');
   await see(page, 'No secure connection to the mail server');
-  //S page company-mail
   await field(page, 'Encryption').click();
   await page.getByRole('option', { name: 'None' }).click();
   await press(page, 'Send a test mail');
@@ -196,7 +170,6 @@ test('an invitation is mailed, renewed and accepted, and its member deactivated 
   await press(page, 'Done');
   await chooseFor(page, 'Mia Roth', 'Renew with a new link');
   await press(page, 'Done');
-  //S page team
 
   const { page: phone } = await openBrowser(server, PHONE);
   await phone.goto(linkIn(await smtp.waitForMail(email)));
@@ -217,7 +190,6 @@ test('an invitation is mailed, renewed and accepted, and its member deactivated 
   await chooseFor(page, 'Mia Roth', 'Deactivate');
   await page.getByRole('heading', { name: 'Deactivated' }).waitFor();
   await see(phone, 'The office has deactivated the account of Mia Roth');
-  //S phone p-deact
   await chooseFor(page, 'Mia Roth', 'Reactivate');
   await page.getByRole('heading', { name: 'Deactivated' }).waitFor({ state: 'detached' });
   await chooseFor(page, 'Mia Roth', 'Change role to Office');
@@ -236,7 +208,6 @@ test('a code leads an invited address to its invitation and later signs it in, a
   await admin.call(invite, { email, role: 'worker' });
   const { page } = await openBrowser(server);
   await page.goto('/');
-  //S page signin
 
   async function mailedCode(ordinal) {
     await press(page, 'Sign in with a code');
@@ -251,7 +222,6 @@ test('a code leads an invited address to its invitation and later signs it in, a
   const code = await mailedCode(2);
   await submit(page, { '6-digit code': code === '000000' ? '111111' : '000000' });
   await see(page, 'This code is wrong or too old');
-  //S page code
   await submit(page, { '6-digit code': code });
   await submit(page, { 'Your name': 'Ali Demir', Password: PASSWORD });
   await allSent(page);
@@ -289,7 +259,6 @@ test('an expired session keeps unsent work, and sends it after the next sign-in'
   const page = await browser.launch();
   await page.goto('/');
   await see(page, 'Anything not yet sent is safe on this device');
-  //S page p-expired
   await submit(page, { Password: NEW_PASSWORD });
   await allSent(page);
   expect(await admin.rows(user)).toContainEqual(expect.objectContaining({ name: 'Jonas Weber-Roth' }));

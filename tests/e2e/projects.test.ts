@@ -7,6 +7,7 @@ import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
 import { HOUSE_OWNER } from '../support/drafts';
+import { press } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
 
@@ -16,7 +17,6 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const holds = (person, entity, rows) => eventually(async () => expect(await person.rows(entity)).toMatchObject(rows));
 
 async function choose(page, name) {

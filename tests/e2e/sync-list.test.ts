@@ -1,6 +1,7 @@
 import { company } from '@trades/domain/company/company';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
+import { press } from '../support/gestures';
 import { startTestServer } from '../support/server';
 import { setUpFirm } from '../support/server-builders';
 
@@ -9,8 +10,6 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 afterAll(() => server.close());
-
-const press = (within, name) => within.getByRole('button', { name, exact: true }).click();
 
 test('a change waits while offline, and once refused can be fixed, tried again or discarded', async () => {
   const admin = await setUpFirm(server);
@@ -29,15 +28,12 @@ test('a change waits while offline, and once refused can be fixed, tried again o
     await page.getByRole('link', { name: '1 waiting' }).click();
     await row.getByText('Malerbetrieb Brandt').waitFor();
     await page.getByRole('status').getByText('Offline', { exact: true }).waitFor();
-    //S page p-sync-off
     await setQuotePrefix(value);
     await browser.goOnline();
     await row.getByText(`The prefix ${value} is used twice`).waitFor();
   }
 
-  //S page p-company
   await collide('AA');
-  //S page p-sync-refused
   expect(await row.innerText()).toMatch(/Invoice prefix\s+AA/);
   await row.getByRole('link', { name: 'Fix' }).click();
   expect(await prefix.inputValue()).toBe('AA');
@@ -48,7 +44,6 @@ test('a change waits while offline, and once refused can be fixed, tried again o
 
   await page.setViewportSize(DESK.viewport);
   await collide('CC');
-  //S page sync-refused
   await setQuotePrefix('AN');
   await page.goBack();
   await expect.poll(() => page.getByLabel('Quote prefix').inputValue(), { timeout: 30_000 }).toBe('AN');

@@ -2,9 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { onTestFinished } from 'vitest';
 
-/** Runs the `trades` command from source, until the test ends at the latest. */
+/** Runs the built `trades` command, until the test ends at the latest. */
 export function trades(args, env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/cli.ts', ...args], { env });
+  const child = spawn(process.execPath, ['apps/server/dist/cli.js', ...args], { env });
   const output = { stdout: '', stderr: '' };
   for (const name of Object.keys(output))
     child[name].on('data', (chunk) => {

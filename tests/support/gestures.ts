@@ -1,0 +1,18 @@
+// What a person does in Chromium. `within` is a page or a part of one.
+export const field = (within, label) => within.getByLabel(label, { exact: true });
+export const press = (within, name, role = 'button') => within.getByRole(role, { name, exact: true }).click();
+export const see = (within, text) => within.getByText(text).waitFor();
+
+export async function fill(within, values) {
+  for (const [label, value] of Object.entries(values)) await field(within, label).fill(value);
+}
+
+export async function submit(page, values) {
+  await fill(page, values);
+  await page.keyboard.press('Enter');
+}
+
+export async function select(page, label, option) {
+  await page.getByRole('combobox', { name: label }).click();
+  await page.getByRole('option', { name: option }).click();
+}
