@@ -48,12 +48,17 @@ async function openEmbedded(folder: string, signals: Signals, log: Log) {
   // Every client of this pool is the same session, so one subscription serves them all.
   const pool = createPool(embedded.config, log).on('connect', (client) => signals.receiveFrom(client));
   await signals.subscribe(pool);
-  const upkeep = setInterval(
-    () => keepUp(pool).catch((err) => log.error({ err }, 'The database’s upkeep failed')),
-    UPKEEP_INTERVAL_MS,
-  );
+  let round: Promise<void> | undefined;
+  const upkeep = setInterval(() => {
+    round ??= keepUp(pool)
+      .catch((err) => log.error({ err }, 'The database’s upkeep failed'))
+      .finally(() => {
+        round = undefined;
+      });
+  }, UPKEEP_INTERVAL_MS);
   async function close(): Promise<void> {
     clearInterval(upkeep);
+    await round;
     await pool.end();
     await embedded.close();
   }
