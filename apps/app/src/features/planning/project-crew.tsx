@@ -4,13 +4,12 @@ import { isAdmin } from '@trades/kernel';
 import { Avatar, Button, ListRow, Section } from '@trades/ui';
 import { useMemo, useState } from 'react';
 import { useRows } from '../../platform/database/hooks';
-import { useFormat, useTexts } from '../../platform/language';
+import { joined, useFormat, useTexts } from '../../platform/language';
 import { useActor } from '../../platform/session/device-context';
 import { useToday } from '../../platform/session/use-today';
 import { SomeRows } from '../shell/some-rows';
 import { UnsentMark } from '../shell/unsent-mark';
 import { useUserNames } from '../team/names';
-import { joined } from '../time/words';
 import { StintDialog } from './stint-dialog';
 import { texts } from './texts';
 

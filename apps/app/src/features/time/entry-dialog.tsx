@@ -4,13 +4,13 @@ import { Button, ConfirmDialog, Dialog, Facts, Inline, Notice } from '@trades/ui
 import { useState } from 'react';
 import { useRow } from '../../platform/database/hooks';
 import { useAction } from '../../platform/forms';
-import { useFormat, useTexts } from '../../platform/language';
+import { joined, useFormat, useTexts } from '../../platform/language';
 import { useActor, useDevice } from '../../platform/session/device-context';
 import { useUserNames } from '../team/names';
 import { EntryForm } from './entry-form';
 import { EntryHistory } from './entry-history';
 import { texts } from './texts';
-import { joined, useProjectTitles, useShiftWords } from './words';
+import { useProjectTitles, useShiftWords } from './words';
 
 /** One stored entry: a form until it is approved, and read-only from then on. */
 export function EntryDialog({ id, onClose }: { id: string; onClose(): void }) {

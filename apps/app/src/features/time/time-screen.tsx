@@ -6,7 +6,7 @@ import { type TimeEntry, timeEntry } from '@trades/domain/time/time-entry';
 import { Button, Divider, Facts, ListRow, Screen, Stack, useTheme } from '@trades/ui';
 import { useRows } from '../../platform/database/hooks';
 import { useFix } from '../../platform/forms';
-import { useFormat, useTexts } from '../../platform/language';
+import { joined, useFormat, useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useActor, useCompany } from '../../platform/session/device-context';
 import { ClockButton } from './clock-button';
@@ -19,7 +19,7 @@ import { NoHours } from './no-hours';
 import { texts } from './texts';
 import { useNextProject } from './use-next-project';
 import { useWeek, WeekPicker } from './week';
-import { joined, useProjectTitles, useShiftWords } from './words';
+import { useProjectTitles, useShiftWords } from './words';
 
 const NEW = 'new';
 

@@ -2,12 +2,11 @@ import { addDays, mondayOf, weekOf } from '@trades/domain/calendar/dates';
 import { weekSpan } from '@trades/domain/calendar/zone';
 import { field } from '@trades/kernel';
 import { Button, Inline, Stack, Text, useTheme } from '@trades/ui';
-import { useFormat, useTexts } from '../../platform/language';
+import { joined, useFormat, useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useCompany } from '../../platform/session/device-context';
 import { useToday } from '../../platform/session/use-today';
 import { texts } from './texts';
-import { joined } from './words';
 
 const calendarDate = field.date().schema;
 

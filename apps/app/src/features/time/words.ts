@@ -2,11 +2,9 @@ import { dateIn } from '@trades/domain/calendar/zone';
 import { project } from '@trades/domain/projects/project';
 import type { Shift } from '@trades/domain/time/shift';
 import { useRows } from '../../platform/database/hooks';
-import { useFormat, useTexts } from '../../platform/language';
+import { joined, useFormat, useTexts } from '../../platform/language';
 import { useCompany } from '../../platform/session/device-context';
 import { texts } from './texts';
-
-export const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 export function useShiftWords() {
   const t = useTexts(texts);

@@ -3,11 +3,10 @@ import { byUrgency, task } from '@trades/domain/projects/task';
 import { Section } from '@trades/ui';
 import { useRead } from '../../platform/database/hooks';
 import type { Store } from '../../platform/database/store';
-import { useTexts } from '../../platform/language';
+import { joined, useTexts } from '../../platform/language';
 import { TaskRow } from '../projects/tasks/task-row';
 import { SomeRows } from '../shell/some-rows';
 import { useUserNames } from '../team/names';
-import { joined } from '../time/words';
 import { texts } from './texts';
 
 async function readOpenTasks(store: Store, assigneeId?: string) {

@@ -4,12 +4,11 @@ import { project } from '@trades/domain/projects/project';
 import { ListRow, Section, Stack, Text } from '@trades/ui';
 import { useCount, useRead, useRow, useRows } from '../../platform/database/hooks';
 import type { Store } from '../../platform/database/store';
-import { useFormat, useTexts } from '../../platform/language';
+import { joined, useFormat, useTexts } from '../../platform/language';
 import { useActor } from '../../platform/session/device-context';
 import { SiteButtons } from '../projects/site-buttons';
 import { SomeRows } from '../shell/some-rows';
 import { useUserNames } from '../team/names';
-import { joined } from '../time/words';
 import { texts } from './texts';
 
 async function readSites(store: Store, date: string) {

@@ -2,10 +2,9 @@ import { isOverdue, type Task, task } from '@trades/domain/projects/task';
 import { Checkbox, Inline, ListRow, Status } from '@trades/ui';
 import type { ComponentProps } from 'react';
 import { useAction } from '../../../platform/forms';
-import { useFormat, useTexts } from '../../../platform/language';
+import { joined, useFormat, useTexts } from '../../../platform/language';
 import { useDevice } from '../../../platform/session/device-context';
 import { UnsentMark } from '../../shell/unsent-mark';
-import { joined } from '../../time/words';
 import { texts } from './texts';
 
 interface TaskRowProps extends Pick<ComponentProps<typeof ListRow>, 'href' | 'onPress' | 'after'> {

@@ -3,11 +3,10 @@ import { groupByWeek } from '@trades/domain/time/group';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { Button, Inline, makeStyles, Notice, Stack, space } from '@trades/ui';
 import { useRows } from '../../../platform/database/hooks';
-import { useTexts } from '../../../platform/language';
+import { joined, useTexts } from '../../../platform/language';
 import { useCompany } from '../../../platform/session/device-context';
 import { texts as timeTexts } from '../texts';
 import type { Week } from '../week';
-import { joined } from '../words';
 import { useReview } from './review';
 import { texts } from './texts';
 

@@ -2,9 +2,9 @@ import { rejectTime } from '@trades/domain/time/decide';
 import type { TimeEntry } from '@trades/domain/time/time-entry';
 import { Text } from '@trades/ui';
 import { FormDialog, FormText, useForm } from '../../../platform/forms';
-import { useTexts } from '../../../platform/language';
+import { joined, useTexts } from '../../../platform/language';
 import { useUserNames } from '../../team/names';
-import { joined, useShiftWords } from '../words';
+import { useShiftWords } from '../words';
 import { texts } from './texts';
 import { useDecisions } from './use-decisions';
 

@@ -4,12 +4,12 @@ import { type TimeEntry, timeEntry } from '@trades/domain/time/time-entry';
 import { Button, Columns, EmptyState, Inline, ListRow, Section, Stack, Text } from '@trades/ui';
 import { useRow, useRows } from '../../../platform/database/hooks';
 import { useAction } from '../../../platform/forms';
-import { useFormat, useTexts } from '../../../platform/language';
+import { joined, useFormat, useTexts } from '../../../platform/language';
 import { useDevice } from '../../../platform/session/device-context';
 import { useUserNames } from '../../team/names';
 import { EntryStatus } from '../entry-status';
 import { texts as timeTexts } from '../texts';
-import { joined, useProjectTitles, useShiftWords } from '../words';
+import { useProjectTitles, useShiftWords } from '../words';
 import { texts } from './texts';
 
 /** What needs more from the office than a yes or a no, from every week. */

@@ -1,9 +1,9 @@
 import { awaitsDecision } from '@trades/domain/time/decide';
 import { Button, Inline, List, makeStyles, Stack, Status, space, Text, Touchable } from '@trades/ui';
 import type { ReactElement } from 'react';
-import { useFormat, useTexts } from '../../../platform/language';
+import { joined, useFormat, useTexts } from '../../../platform/language';
 import { EntryStatus } from '../entry-status';
-import { joined, useProjectTitles, useShiftWords } from '../words';
+import { useProjectTitles, useShiftWords } from '../words';
 import { DecisionButtons } from './decision-buttons';
 import type { Line, LinesProps } from './lines';
 import { texts } from './texts';
