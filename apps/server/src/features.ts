@@ -1,4 +1,5 @@
 import { accountsFeature } from './features/accounts/feature';
+import { chatFeature } from './features/chat/feature';
 import { companyFeature } from './features/company/feature';
 import { customersFeature } from './features/customers/feature';
 import { invoicingFeature } from './features/invoicing/feature';
@@ -15,6 +16,7 @@ export const FEATURES: Feature[] = [
   companyFeature,
   syncFeature,
   customersFeature,
+  chatFeature,
   timeFeature,
   measurementsFeature,
   invoicingFeature,

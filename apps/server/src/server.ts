@@ -2,7 +2,7 @@ import { model } from '@trades/domain/model';
 import { createSyncServer, type ServerPart } from '@trades/sync/server';
 import { FEATURES } from './features';
 import { authenticate } from './features/accounts/sessions';
-import { changesOf } from './features/sync/live';
+import { announce } from './features/sync/live';
 import { lockDataFolder } from './platform/data-folder';
 import type { Feature, Services } from './platform/feature';
 import { fileRoutes } from './platform/files/links';
@@ -58,7 +58,7 @@ export async function startServer(
       parts,
       nowMs,
       onFault,
-      onChange: (companyId) => signals.send(db, changesOf(companyId)).catch(onFault),
+      onChange: (companyId, live) => announce(postgres, companyId, live).catch(onFault),
       async onRejected(...rejection) {
         for (const feature of features) await feature.onRejected?.(...rejection);
       },

@@ -1,5 +1,6 @@
 import type { Model } from '@trades/kernel';
 import { absences } from './absences/model';
+import { chat } from './chat/model';
 import { company } from './company/company';
 import { customer } from './customers/customer';
 import { invoicing } from './invoicing/model';
@@ -40,6 +41,7 @@ export const model: Model = {
     attachment,
     // Saved after a report's items and photos, which the database freezes once it has their signature.
     signature,
+    ...chat.entities,
     ...invoicing.entities,
   ],
   commands: [
@@ -52,6 +54,7 @@ export const model: Model = {
     decideCorrection,
     ...absences.commands,
     ...measurements.commands,
+    ...chat.commands,
     ...invoicing.commands,
   ],
 };

@@ -10,6 +10,8 @@ export interface Command<Input extends z.ZodType = z.ZodType> {
   input: Input;
   /** A record of work done, which even a deactivated user's phone may hand in. */
   evidence?: true;
+  /** Not a person's work, as a read mark is not: it never shows as waiting, and is forgotten once answered, even if refused. */
+  quiet?: true;
   /** Refuses what the server must still accept, because another device could not have known. */
   checkOnDevice?(context: Context, input: z.output<Input>): Promise<void>;
   run(context: Context, input: z.output<Input>): Promise<void>;

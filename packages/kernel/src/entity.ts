@@ -19,8 +19,10 @@ export interface Declaration<F extends Fields, Editable extends string, Fixed ex
   grants?: { scope: NoInfer<Name<F>>; to: NoInfer<Name<F>> | 'holders' };
   /** Fields that only make sense together, and so are sent and merged as one. */
   together?: NoInfer<Name<F>>[][];
-  /** Fields that screens filter or sort large tables by. References are always indexed. */
-  indexed?: NoInfer<Name<F>>[];
+  /** Fields that screens filter or sort large tables by. A list is one index over several. References are always indexed. */
+  indexed?: (NoInfer<Name<F>> | NoInfer<Name<F>>[])[];
+  /** Changed rows also travel on the WebSocket, ahead of the pull. */
+  live?: true;
   /** Plain creates, patches and deletes. Without this, only commands write the entity. */
   edit?: {
     fields: Editable[];

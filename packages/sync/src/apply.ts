@@ -32,7 +32,9 @@ async function applyEdit(entity: Entity, context: Context, operation: Edit, merg
   const values = validChanges(entity, given);
   const row: Row = kind === 'create' ? { ...entity.initial, ...values, id } : await tx.get(entity, id);
   if (!rule.allow(actor, row, { kind, fields })) refuse('access.denied');
-  if (kind === 'create') parseOrRefuse(entity.schema, row);
+  // Not the whole row yet, since `also` may fill in a field.
+  const missing = Object.keys(entity.fields).filter((key) => writable.includes(key) && row[key] === undefined);
+  if (missing.length > 0) refuse('input.invalid', { fields: missing });
   await rule.guard?.(row, tx);
 
   if (operation.kind === 'delete') return tx.delete(entity, id);

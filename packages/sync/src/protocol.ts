@@ -30,6 +30,8 @@ const head = z
   .regex(/^\d{1,15}\.[0-9a-f-]{36}$/)
   .describe('The newest commit that the device was told of');
 
+export const seqOf = (commit: string): number => Number.parseInt(commit, 10);
+
 export const refusal = z.object({
   reason: z.string(),
   details: z.record(z.string(), z.union([z.string(), z.number(), z.array(z.string())])),
@@ -83,6 +85,10 @@ export const pullResponse = z.object({
   tables: z.array(table),
 });
 export type PullResponse = z.infer<typeof pullResponse>;
+
+/** What the WebSocket carries besides `{type: 'pull'}`. */
+export const liveRows = z.object({ type: z.literal('rows'), head, tables: z.array(table) });
+export type LiveRows = z.infer<typeof liveRows>;
 
 /** The HTTP status of each refusal that concerns a whole request. */
 export const REQUEST_REFUSALS = {

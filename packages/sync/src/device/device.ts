@@ -11,7 +11,7 @@ import {
 import pLimit from 'p-limit';
 import type * as z from 'zod';
 import { groupOf } from '../lookup';
-import type { Operation } from '../protocol';
+import { type LiveRows, type Operation, seqOf } from '../protocol';
 import { parseOrRefuse, validChanges } from '../validate';
 import { planEnqueue } from './enqueue';
 import { type Connection, Exchange, type Transport } from './exchange';
@@ -37,6 +37,8 @@ export interface DeviceState extends Pick<Progress, 'download' | 'syncedAt'> {
   outbox: readonly OutboxItem[];
   /** The files that are waiting or were rejected. */
   uploads: readonly Upload[];
+  /** Rises with each operation that is queued, quiet ones too. */
+  lastPosition: number;
 }
 
 type Intent<Each = Operation> = Each extends unknown ? Omit<Each, 'id' | 'at'> : never;
@@ -57,12 +59,13 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
   const replica = await Replica.open(model, store, { id: newId(), role: actor.role }, () => publish());
   const exchange = new Exchange(replica, store, transport, now);
   const oneRoundAtATime = pLimit(1);
-  let state: DeviceState = { actor, outbox: [], uploads: [], download: null, syncedAt: null };
+  let state: DeviceState = { actor, outbox: [], uploads: [], lastPosition: 0, download: null, syncedAt: null };
 
   function publish(connection = state.connection): void {
     const { role, download, syncedAt } = replica.progress;
+    const { work: outbox, uploads, lastPosition } = replica;
     const current = role === state.actor.role ? state.actor : { ...actor, role };
-    state = { actor: current, connection, outbox: replica.items, uploads: replica.uploads, download, syncedAt };
+    state = { actor: current, connection, outbox, uploads, lastPosition, download, syncedAt };
     for (const listener of listeners) listener();
   }
 
@@ -133,6 +136,13 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
       replica.step(() => ({ uploads: [{ ...upload, refusal: null, ...changes, settledAt: now() }] })),
 
     discardUpload: ({ id }: Upload) => replica.step(() => ({ droppedIds: [id] })),
+
+    /** Stores rows from the WebSocket, unless the device has heard of a later commit, which may have taken them away. */
+    receive: ({ head, tables }: LiveRows) =>
+      replica.step(() => {
+        const known = replica.progress.head;
+        return known && seqOf(head) > seqOf(known) ? { news: { tables }, progress: { head } } : {};
+      }),
 
     sync: () =>
       oneRoundAtATime(async () => {

@@ -122,7 +122,7 @@ export class Exchange {
   /** Only the first item is counted: the others are waiting for it. */
   private countAttempt(): Promise<void> {
     return this.replica.step(() => {
-      const [first] = this.pending();
+      const first = this.replica.work.find(({ state }) => state !== 'rejected');
       return { items: first ? [{ ...first, attempts: first.attempts + 1 }] : [] };
     });
   }

@@ -10,7 +10,7 @@ function start(answer) {
     startsMs.push(Date.now());
     return answer();
   };
-  return { startsMs, ...keepInSync({ sync, subscribe: () => () => {}, getState: () => ({ outbox: [] }) }) };
+  return { startsMs, ...keepInSync({ sync, subscribe: () => () => {}, getState: () => ({ lastPosition: 0 }) }) };
 }
 
 test('retries back off up to a minute, and never end', async () => {

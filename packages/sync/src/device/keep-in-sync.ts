@@ -10,7 +10,7 @@ export function keepInSync(device: Pick<Device, 'sync' | 'subscribe' | 'getState
   let newestPosition = 0;
 
   const unsubscribe = device.subscribe(() => {
-    const position = device.getState().outbox.at(-1)?.position ?? 0;
+    const position = device.getState().lastPosition;
     if (position <= newestPosition) return;
     newestPosition = position;
     // Otherwise ten photos without a signal would be ten failed attempts, and flag the first.

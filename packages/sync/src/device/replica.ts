@@ -1,6 +1,6 @@
 import type { Model, Role } from '@trades/kernel';
 import pLimit from 'p-limit';
-import { describeShape } from '../lookup';
+import { describeShape, isQuiet } from '../lookup';
 import { type News, newsChanges, rebase, type Shadow, shadowId, shadowsAfter } from './rebase';
 import { type DeviceStore, put, remove } from './store';
 import {
@@ -31,6 +31,8 @@ export interface Step {
 /** The device's copy of the company: the server's rows, the outbox, and how far sync has come. */
 export class Replica {
   private readonly oneAtATime = pLimit(1);
+  /** Those of `items` that are a person's work. */
+  work: readonly OutboxItem[];
 
   private constructor(
     private readonly model: Model,
@@ -43,7 +45,9 @@ export class Replica {
     public uploads: readonly Upload[],
     public progress: Progress,
     public lastPosition: number,
-  ) {}
+  ) {
+    this.work = this.workIn(items);
+  }
 
   static async open(model: Model, store: DeviceStore, fresh: { id: string; role: Role }, onChange: () => void) {
     const [stored] = await store.select(progress, {});
@@ -66,7 +70,7 @@ export class Replica {
   /** Steps never overlap, and memory follows only once the store has succeeded. */
   step(plan: () => Step | Promise<Step>): Promise<void> {
     return this.oneAtATime(async () => {
-      const step = await plan();
+      const step = this.forgettingQuiet(await plan());
       const { news = {}, items: changed = [], uploads = [], droppedIds = [] } = step;
       const replaced = new Set([...droppedIds, ...changed.map(({ id }) => id)]);
       const items = [...this.items.filter(({ id }) => !replaced.has(id)), ...changed]
@@ -89,11 +93,24 @@ export class Replica {
       for (const each of kept) this.shadows.set(each.id, each);
       for (const id of spent) this.shadows.delete(id);
       for (const { position } of changed) this.lastPosition = Math.max(this.lastPosition, position);
-      if (replaced.size > 0) this.items = items;
+      if (replaced.size > 0) {
+        this.items = items;
+        this.work = this.workIn(items);
+      }
       if (uploads.length + droppedIds.length > 0) this.uploads = this.uploadsAfter(uploads, droppedIds);
       this.progress = next;
       this.onChange();
     });
+  }
+
+  private workIn(items: readonly OutboxItem[]): OutboxItem[] {
+    return items.filter(({ operation }) => !isQuiet(this.model, operation));
+  }
+
+  private forgettingQuiet({ items = [], droppedIds = [], ...step }: Step): Step {
+    const isOver = ({ state, operation }: OutboxItem) => state !== 'waiting' && isQuiet(this.model, operation);
+    const overIds = items.filter(isOver).map(({ id }) => id);
+    return { ...step, items: items.filter((item) => !isOver(item)), droppedIds: [...droppedIds, ...overIds] };
   }
 
   private uploadsAfter(changed: Upload[], droppedIds: string[]): Upload[] {

@@ -7,6 +7,7 @@ import { idList } from './columns';
 import { type Commit, drawSeq, OpenCommit } from './commit';
 import { CompanyRows } from './company-rows';
 import type { Database } from './database';
+import { followLive } from './live';
 import type { Caller } from './parts';
 import { createPull } from './pull';
 import { push } from './push';
@@ -17,8 +18,8 @@ interface Options extends Rules {
   nowMs(): number;
   /** Told of errors that are no refusal. Their text can hold bound values. */
   onFault(error: unknown): void;
-  /** Told after each commit that changed a synced row. */
-  onChange?(companyId: string): void;
+  /** Told after each commit that changed a synced row, and whether one of them is `live`. */
+  onChange?(companyId: string, live: boolean): void;
   pageRowsMax?: number;
 }
 
@@ -33,9 +34,10 @@ export function createSyncServer(options: Options) {
       const open = new OpenCommit(model, transaction, companyId, seq, new Date(nowMs()).toISOString());
       const value = await work(open);
       await open.save();
-      return { value, changed: open.tx.effects.length > 0 };
+      return { value, changed: new Set(open.tx.effects.map(({ entity }) => entity)) };
     });
-    if (changed) options.onChange?.(companyId);
+    const anyLive = model.entities.some(({ name, live }) => live && changed.has(name));
+    if (changed.size > 0) options.onChange?.(companyId, anyLive);
     return value;
   }
 
@@ -49,6 +51,8 @@ export function createSyncServer(options: Options) {
     listFor,
 
     pull: createPull(model, db, options.pageRowsMax),
+
+    followLive: (companyId: string) => followLive(model, db, companyId),
 
     push: (caller: Caller, request: PushRequest) => push({ ...options, commit }, caller, request),
 

@@ -3,6 +3,7 @@ import { refusals as general } from '../../platform/language/refusals';
 import { defineTexts } from '../../platform/language/texts';
 import { refusals as absences } from '../absences/refusals';
 import { refusals as accounts } from '../accounts/refusals';
+import { refusals as chat } from '../chat/refusals';
 import { refusals as company } from '../company/refusals';
 import { refusals as invoicing } from '../invoicing/refusals';
 import { refusals as measurements } from '../measurements/refusals';
@@ -18,6 +19,7 @@ import { refusals as timesheets } from '../timesheets/refusals';
 const FEATURES = [
   general,
   accounts,
+  chat,
   company,
   invoicing,
   measurements,

@@ -26,7 +26,9 @@ const lacking = (topic, keys) =>
 test.each(model.entities.filter(({ edit }) => edit))(
   'the sync list has words for every edit of $name',
   ({ name, edit, schema }) => {
-    const verbs = ['patch', edit.createWith && 'create', edit.deletable && 'delete'].filter(Boolean);
+    const verbs = [edit.fields.length > 0 && 'patch', edit.createWith && 'create', edit.deletable && 'delete'].filter(
+      Boolean,
+    );
     const shape = Object.fromEntries(
       [...edit.fields, ...(edit.createWith ?? [])].map((key) => [key, schema.shape[key]]),
     );
@@ -34,8 +36,11 @@ test.each(model.entities.filter(({ edit }) => edit))(
   },
 );
 
-test.each(model.commands)('the sync list has words for the command $name', ({ name, input }) => {
-  const topic = topicOfCommand(name);
-  const { shape } = input.shape[topic?.nestedIn] ?? input;
-  expect(lacking(topic, [name, ...keysOfFields(topic, shape)])).toEqual([]);
-});
+test.each(model.commands.filter(({ quiet }) => !quiet))(
+  'the sync list has words for the command $name',
+  ({ name, input }) => {
+    const topic = topicOfCommand(name);
+    const { shape } = input.shape[topic?.nestedIn] ?? input;
+    expect(lacking(topic, [name, ...keysOfFields(topic, shape)])).toEqual([]);
+  },
+);

@@ -1,5 +1,6 @@
 import type { Operation } from '@trades/sync/protocol';
 import { syncTopics as absences } from '../absences/sync-topics';
+import { syncTopics as chat } from '../chat/sync-topics';
 import { syncTopics as company } from '../company/sync-topics';
 import { syncTopics as customers } from '../customers/sync-topics';
 import { syncTopics as invoicing } from '../invoicing/sync-topics';
@@ -12,6 +13,7 @@ import { syncTopics as time } from '../time/sync-topics';
 import { syncTopics as timesheets } from '../timesheets/sync-topics';
 
 const TOPICS = [
+  chat,
   company,
   customers,
   invoicing,

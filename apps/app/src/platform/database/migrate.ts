@@ -1,7 +1,7 @@
 import { encodeMigrationSteps } from '@nozbe/watermelondb/adapters/sqlite/encodeSchema';
 import type { ColumnSchema, TableSchemaSpec } from '@nozbe/watermelondb/Schema';
 import { addColumns, createTable } from '@nozbe/watermelondb/Schema/migrations';
-import type { Entity } from '@trades/kernel';
+import { columnName, type Entity } from '@trades/kernel';
 import { type Column, columnsOf } from './columns';
 import { inTransaction, type SqliteDriver } from './driver';
 
@@ -14,6 +14,15 @@ export const tableSpec = (entity: Entity): TableSchemaSpec => ({
   name: entity.name,
   columns: columnsOf(entity).map(columnSchema),
 });
+
+// WatermelonDB's schema knows only indexes on one column.
+const compoundIndexes = ({ name, indexed = [] }: Entity): string[] =>
+  indexed
+    .filter((keys) => Array.isArray(keys))
+    .map((keys) => keys.map(columnName))
+    .map(
+      (columns) => `create index if not exists "${name}_${columns.join('_')}" on "${name}" ("${columns.join('", "')}")`,
+    );
 
 /** Adds the tables and columns that the declarations have gained. It never drops one, so nothing stored is lost. */
 export async function migrate(driver: SqliteDriver, entities: readonly Entity[]): Promise<void> {
@@ -34,5 +43,6 @@ export async function migrate(driver: SqliteDriver, entities: readonly Entity[])
         await driver.runAsync(`update "${entity.name}" set "${column.name}" = ?`, [column.initial]);
       }
     }
+    for (const statement of entities.flatMap(compoundIndexes)) await driver.execAsync(statement);
   });
 }

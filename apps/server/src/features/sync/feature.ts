@@ -9,7 +9,7 @@ const PUSH_BYTES_MAX = 4 * 1024 * 1024;
 // The rows come from the database in their wire form, so the schema only documents them.
 const serializerCompiler = () => (answer: unknown) => JSON.stringify(answer);
 
-export const syncFeature: Feature = ({ sync, signals }) => ({
+export const syncFeature: Feature = (services) => ({
   routes({ app, admit, callerOf, authenticate }) {
     app.route({
       method: 'GET',
@@ -22,7 +22,7 @@ export const syncFeature: Feature = ({ sync, signals }) => ({
         querystring: pullRequest,
         response: { 200: pullResponse, default: refusalBody },
       },
-      handler: (request) => sync.pull(callerOf(request), request.query),
+      handler: (request) => services.sync.pull(callerOf(request), request.query),
     });
 
     app.route({
@@ -37,12 +37,14 @@ export const syncFeature: Feature = ({ sync, signals }) => ({
         body: pushRequest,
         response: { 200: pushResponse, default: refusalBody },
       },
-      handler: (request) => sync.push(callerOf(request), request.body),
+      handler: (request) => services.sync.push(callerOf(request), request.body),
     });
 
     const summary = 'A WebSocket: send `{"token"}`, and get `{"type":"pull"}` at once and after each change';
-    app.get('/sync/live', { websocket: true, schema: { summary } }, (socket) =>
-      keepInformed(socket, authenticate, signals),
+    const description =
+      'New chat messages come as `{"type":"rows","head","tables"}`, in the form of a pull. Each also arrives by pull.';
+    app.get('/sync/live', { websocket: true, schema: { summary, description } }, (socket) =>
+      keepInformed(socket, authenticate, services),
     );
   },
 });
