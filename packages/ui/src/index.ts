@@ -3,6 +3,7 @@ export { Link } from './actions/link';
 export { Tabs } from './actions/tabs';
 export { Touchable } from './actions/touchable';
 export { Avatar } from './content/avatar';
+export { Badge } from './content/badge';
 export { Downloading, EmptyState, NoMatch } from './content/empty-state';
 export { Facts } from './content/facts';
 export { Icon } from './content/icon';
