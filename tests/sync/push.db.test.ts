@@ -1,4 +1,5 @@
 import { customer } from '@trades/domain/customers/customer';
+import { document } from '@trades/domain/invoicing/document';
 import { project } from '@trades/domain/projects/project';
 import { task } from '@trades/domain/projects/task';
 import { isStuck } from '@trades/sync/device';
@@ -69,6 +70,19 @@ test('a batch that is too large is halved until it fits', async ({ world, worker
   worker.network = (deliver, { operations }) => (operations?.length > 2 ? { status: 413 } : deliver());
   expect(await worker.sync()).toBe('online');
   expect(titles(await world.rows(task))).toEqual(['Sockets', 'a', 'b', 'c', 'd', 'e']);
+});
+
+test('a server part may write what the worker cannot see, and the worker learns nothing of it', async () => {
+  const draftQuote = afterCreate(task, async ({ tx, actor }, id) => {
+    if (actor.role === 'worker') await tx.insert(document, { id, kind: 'quote', customerId, title: 'Office only' });
+  });
+  const { office, worker, customerId, projectId } = await openFirm({ parts: [draftQuote] });
+  await addTasks(worker, projectId, 'a');
+  await sync(worker, office);
+
+  expect(worker.getState().outbox).toEqual([]);
+  expect(titles(await office.rows(document))).toEqual(['Office only']);
+  expect(JSON.stringify(worker.received)).not.toMatch(/Office only|documents/);
 });
 
 const failingOn = (title, failure) =>

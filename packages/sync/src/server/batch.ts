@@ -36,12 +36,12 @@ export async function applyBatch(rules: Rules, commit: OpenCommit, push: Push, b
     if (!push.caller.active && !isEvidence(model, operation)) refuse('account.deactivated');
     if (operation.kind !== 'command') await reach?.checkRow(entityNamed(model, operation.entity), operation.rowId);
 
-    const touched = await perform(operation, async (context) => {
+    const parts = rules.parts?.filter((part) => part.concerns(operation)) ?? [];
+    const touched = await perform(operation, parts, async (context) => {
       const editor = { at: context.at, deviceId: push.request.deviceId };
       await applyOperation(model, context, operation, (entity, { rowId, seenSeq }, changes) =>
         winningChanges(entity, commit.rows.editsOf(entity.name, rowId), changes, editor, seenSeq),
       );
-      for (const part of rules.parts ?? []) if (part.concerns(operation)) await part.run(context, operation);
     });
     return { result: { id: sent.id, status: 'applied' }, touched };
   });
@@ -52,7 +52,7 @@ export async function rejectOne(rules: Rules, commit: OpenCommit, push: Push, se
   return onceEach(commit, push.caller, [sent], async () => {
     const operation = operationSchema.safeParse(sent).data;
     const touched = operation
-      ? await perform(operation, async (context) => rules.onRejected?.(context, operation, refusal))
+      ? await perform(operation, [], async (context) => rules.onRejected?.(context, operation, refusal))
       : [];
     const { reason, details } = refusal;
     return { result: { id: sent.id, status: 'rejected', refusal: { reason, details } }, touched };
@@ -80,11 +80,13 @@ async function performer(model: Model, commit: OpenCommit, { caller, request, re
   const actor = caller.active ? caller : ({ ...caller, role: 'worker' } as const);
   const reach = caller.role === 'worker' ? await workerReach(model, db, tx, actor) : undefined;
 
-  function perform(operation: Operation, work: (context: ServerContext) => Promise<void>) {
+  function perform(operation: Operation, parts: ServerPart[], work: (context: ServerContext) => Promise<void>) {
     const at = correctedTime(operation.at, request.sentAt, receivedAtMs);
     return commit.edit({ at, deviceId: request.deviceId }, async (effects): Promise<Receipt['touched']> => {
-      await work({ tx, db, now, actor, at, replay: request.replay ?? false });
+      const context = { tx, db, now, actor, at, replay: request.replay ?? false };
+      await work(context);
       await reach?.checkEffects(effects());
+      for (const part of parts) await part.run(context, operation);
       return effects().map(({ entity, id }) => [entity, id]);
     });
   }

@@ -15,7 +15,10 @@ export interface ServerContext extends Context, Commit {
   replay: boolean;
 }
 
-/** What only the server can do for an operation. It runs after the shared rule, in the same transaction. */
+/**
+ * What only the server can do for an operation. It runs in the same transaction, once the shared rule has proved to be
+ * within the caller's reach, and may itself write any row. The answer still holds only what the caller may see.
+ */
 export interface ServerPart {
   concerns(operation: Operation): boolean;
   run(context: ServerContext, operation: Operation): Promise<void>;
