@@ -1,13 +1,14 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { logOut } from '@trades/domain/accounts/api';
 import { linkMedia } from '@trades/domain/media/api';
 import { attachment } from '@trades/domain/media/attachment';
 import { photo } from '@trades/domain/media/photo';
 import { task } from '@trades/domain/projects/task';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
-import { allSent, DESK, openApp, PHONE } from '../support/browser';
+import { allSent, DESK, openApp, PHONE, signIn } from '../support/browser';
 import { createAttachment, createPhoto, hashOf, pdfOf, siteFor, upload } from '../support/media';
 import { picture, sidewaysWithGps } from '../support/pictures';
 import { eventually, startTestServer } from '../support/server';
@@ -92,6 +93,7 @@ test(`50 photos queued offline outlive a killed browser, and arrive once, uprigh
   await browser.kill();
 
   const page = await browser.launch();
+  await signIn(server, browser, worker);
   await page.goto(tab('photos'));
   await page.getByText('All sent').waitFor({ timeout: 180_000 });
   const arrived = await filesOnServer(admin, photo);
@@ -124,12 +126,35 @@ test('an upload that a kill interrupted goes on from where it was', async () => 
   await browser.kill();
 
   const page = await browser.launch();
+  await signIn(server, browser, worker);
   const offsets = [];
   page.on('request', (request) => request.method() === 'PATCH' && offsets.push(offsetOf(request)));
   await page.goto(tab('plans'));
   await allSent(page);
   expect(offsets).toEqual(['2000000', '3000000']);
   expect((await filesOnServer(admin, attachment)).map(({ bytes }) => hashOf(bytes))).toEqual([hashOf(plan)]);
+});
+
+test('signing out warns of an unsent file and keeps it, and otherwise leaves no file behind', async () => {
+  const { admin, worker, tab } = await newSite();
+  const browser = await openApp(server, worker, PHONE, tab('plans'));
+  const { page, context } = browser;
+  await context.route('**/media/upload', (route) => route.abort());
+  const failed = page.waitForRequest('**/media/upload');
+  await choose(page, 'Attach files', { name: 'Roof.pdf', mimeType: 'application/pdf', buffer: pdfOf(9000) });
+  await failed;
+  await page.goto('/more');
+  await press(page, 'Sign out');
+  await Promise.all([page.waitForResponse(logOut.path), press(page, 'Sign out anyway')]);
+
+  await context.unrouteAll();
+  await signIn(server, browser, worker);
+  await page.goto('/more');
+  await allSent(page);
+  expect((await filesOnServer(admin, attachment))[0].bytes).toHaveLength(9000);
+  expect(await filesOnDevice(page)).toBe(1);
+  await press(page, 'Sign out');
+  await eventually(async () => expect(await filesOnDevice(page)).toBe(0));
 });
 
 test('a file that is too large, cut off or no PDF is refused in words, and holds up nothing', async () => {

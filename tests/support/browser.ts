@@ -58,9 +58,8 @@ export async function openBrowser(server, options = DESK) {
   return browser;
 }
 
-/** A browser in which `person` is already signed in, on `path`, with the first sync done. */
-export async function openApp(server, person, options = DESK, path = '/') {
-  const browser = await openBrowser(server, options);
+/** Also needed after `kill`, since Chromium writes a new cookie to disk only after half a minute. */
+export async function signIn(server, browser, person) {
   const { context, page } = browser;
   const answer = await context.request.post(logIn.path, {
     data: { email: person.email, password: PASSWORD, cookie: true },
@@ -68,8 +67,14 @@ export async function openApp(server, person, options = DESK, path = '/') {
   const stored = JSON.stringify({ ...(await answer.json()).account, server: server.url });
   await page.goto('/health');
   await page.evaluate((account) => localStorage.setItem('account', account), stored);
-  await page.goto(path);
-  await allSent(page);
+}
+
+/** A browser in which `person` is already signed in, on `path`, with the first sync done. */
+export async function openApp(server, person, options = DESK, path = '/') {
+  const browser = await openBrowser(server, options);
+  await signIn(server, browser, person);
+  await browser.page.goto(path);
+  await allSent(browser.page);
   return browser;
 }
 

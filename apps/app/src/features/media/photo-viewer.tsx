@@ -155,6 +155,11 @@ const useStyles = makeStyles(({ isOffice }) => ({
   footer: { gap: space(3), ...(isOffice && { flexDirection: 'row', alignItems: 'center' }) },
   words: isOffice ? { flex: 1 } : {},
   button: { flexGrow: 1, flexShrink: 1 },
-  arrows: { flexDirection: 'row', alignItems: isOffice ? 'center' : 'flex-end', padding: space(isOffice ? 6 : 2), pointerEvents: 'box-none' },
+  arrows: {
+    flexDirection: 'row',
+    alignItems: isOffice ? 'center' : 'flex-end',
+    padding: space(isOffice ? 6 : 2),
+    pointerEvents: 'box-none',
+  },
   next: { marginLeft: 'auto' },
 }));

@@ -31,8 +31,11 @@ export function UploadRow({ upload }: { upload: Upload }) {
   async function discard(): Promise<void> {
     // A file that is not on this device may still come from another.
     const hopeless = DISCARDED_WITH_FILE.includes(entity.name) && refusal?.reason !== 'media.lost';
-    await device.discardUpload(upload);
-    if (hopeless && (await store.count(entity, { id: rowId }))) await device.delete(entity, rowId);
+    try {
+      if (hopeless && (await store.count(entity, { id: rowId }))) await device.delete(entity, rowId);
+    } finally {
+      await device.discardUpload(upload);
+    }
   }
 
   return (
