@@ -2,7 +2,7 @@ import { entity, field, initially, optional, type Row, refuse } from '@trades/ke
 import * as z from 'zod';
 
 export const MESSAGE_LENGTH_MAX = 4000;
-export const MESSAGE_PHOTOS_MAX = 10;
+export const MESSAGE_PHOTOS_MAX = 30;
 
 /** It cannot be changed or deleted once it is written. */
 export const chatMessage = entity('chat_messages', {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../content/text';
 import { moveFocusByArrows, takeFocus } from '../host/keyboard';
@@ -7,7 +8,7 @@ import { Touchable } from './touchable';
 
 interface TabsProps<Value> {
   label: string;
-  tabs: readonly { value: Value; label: string; count?: number }[];
+  tabs: readonly { value: Value; label: string; count?: number; badge?: ReactNode }[];
   value: Value;
   onChange(value: Value): void;
   /** The selected tab takes the focus. For tabs that are mounted anew when their panel changes. */
@@ -38,6 +39,7 @@ export function Tabs<Value extends string>({ label, tabs, value, onChange, focus
                 {tab.count}
               </Text>
             ) : null}
+            {tab.badge}
           </Touchable>
         );
       })}

@@ -40,6 +40,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Minus from 'lucide-react-native/icons/minus';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -73,6 +74,7 @@ export const ICONS = {
   break: Coffee,
   calendar: Calendar,
   camera: Camera,
+  chat: MessageSquare,
   check: Check,
   chevronDown: ChevronDown,
   chevronLeft: ChevronLeft,

@@ -3,10 +3,13 @@ import { project } from '@trades/domain/projects/project';
 import { isAdmin } from '@trades/kernel';
 import { Screen, Stack, Tabs, useTheme } from '@trades/ui';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useRow } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useActor } from '../../platform/session/device-context';
+import { ProjectChat } from '../chat/project-chat';
+import { UnreadMessages } from '../chat/unread';
 import { DocumentList } from '../invoicing/list/document-list';
 import { ProjectMeasurements } from '../measurements/project-measurements';
 import { AddPhotos } from '../media/add-photos';
@@ -22,8 +25,10 @@ import { ProjectTasks } from './tasks/project-tasks';
 import { texts } from './texts';
 
 // A `Scrolling` panel is a long list, which takes what stands above it as its header.
+// A `Filling` one keeps that header still, so the summary is left out where it would crowd the panel.
 const CREW_TABS = [
   { name: 'tasks', Panel: ProjectTasks },
+  { name: 'chat', Filling: ProjectChat, Badge: UnreadMessages },
   { name: 'measurements', Panel: ProjectMeasurements },
   { name: 'photos', Scrolling: ProjectPhotos, Action: AddPhotos },
   { name: 'plans', Panel: ProjectAttachments, Action: AttachFiles },
@@ -32,10 +37,13 @@ const CREW_TABS = [
 ] as const;
 const OFFICE_TABS = [...CREW_TABS, { name: 'documents', Panel: DocumentList }] as const;
 
+const TALL_WINDOW_MIN = 800;
+
 export function ProjectPage({ id, listHref }: { id: string; listHref: string }) {
   const t = useTexts(texts);
   const forOffice = isAdmin(useActor());
   const { isOffice, size } = useTheme();
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_MIN;
   const atDesk = isOffice && forOffice;
   const row = useRow(project, id);
   const client = useRow(customer, row?.customerId);
@@ -50,7 +58,11 @@ export function ProjectPage({ id, listHref }: { id: string; listHref: string }) 
   const tabBar = (
     <Tabs
       label={t('project')}
-      tabs={tabs.map(({ name }) => ({ value: name, label: t(`tab.${name}`) }))}
+      tabs={tabs.map((tab) => ({
+        value: tab.name,
+        label: t(`tab.${tab.name}`),
+        badge: 'Badge' in tab && <tab.Badge projectId={id} />,
+      }))}
       value={shown.name}
       focused={tabChosen}
       onChange={(name) => {
@@ -65,20 +77,25 @@ export function ProjectPage({ id, listHref }: { id: string; listHref: string }) 
       {tabBar}
     </Stack>
   );
-  const clock = !atDesk && row.status !== 'archived' && <ClockButton projectId={id} />;
+  const paddedHeader = <Stack style={{ padding: size.gutter, paddingBottom: 0 }}>{header}</Stack>;
+  const clock = !atDesk && !('Filling' in shown) && row.status !== 'archived' && <ClockButton projectId={id} />;
   return (
     <Screen
       title={row.title}
       back={listHref}
       actions={forOffice && <ProjectActions row={row} listHref={listHref} />}
       mainAction={'Action' in shown ? <shown.Action projectId={id} variant="primary" /> : clock}
-      layout={'Scrolling' in shown ? 'fill' : 'page'}
+      layout={'Panel' in shown ? 'page' : 'fill'}
     >
-      {'Scrolling' in shown ? (
-        <shown.Scrolling
+      {'Filling' in shown ? (
+        <shown.Filling
           projectId={id}
-          header={<Stack style={{ padding: size.gutter, paddingBottom: 0 }}>{header}</Stack>}
+          header={
+            isOffice && isTall ? paddedHeader : <Stack style={{ paddingHorizontal: size.gutter }}>{tabBar}</Stack>
+          }
         />
+      ) : 'Scrolling' in shown ? (
+        <shown.Scrolling projectId={id} header={paddedHeader} />
       ) : (
         <Stack gap={5}>
           {header}

@@ -1,6 +1,7 @@
 import type { Project } from '@trades/domain/projects/project';
 import { Inline, ListRow, Status, type StatusProps } from '@trades/ui';
 import { useTexts } from '../../platform/language';
+import { UnreadMessages } from '../chat/unread';
 import { UnsentMark } from '../shell/unsent-mark';
 import { texts } from './texts';
 
@@ -19,6 +20,7 @@ export function ProjectRow({ row: { id, title, status }, subtitle }: { row: Proj
   const marks = (
     <Inline>
       <UnsentMark rowId={id} />
+      <UnreadMessages projectId={id} />
       <ProjectStatus status={status} />
     </Inline>
   );

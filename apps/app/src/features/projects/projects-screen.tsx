@@ -23,6 +23,7 @@ import { useFormDialog } from '../../platform/forms';
 import { useFormat, useTexts } from '../../platform/language';
 import { useListRoute, useUrlState } from '../../platform/navigation/url-state';
 import { useActor } from '../../platform/session/device-context';
+import { UnreadMessages } from '../chat/unread';
 import { EmptyList } from '../shell/empty-list';
 import { WithUnsentMark } from '../shell/unsent-mark';
 import { ProjectDialog } from './project-dialog';
@@ -151,7 +152,13 @@ function useColumns() {
         cell: (row) => row[key] && format.date(row[key]),
       });
     return [
-      column('title', t('project'), { cell: ({ id, title }) => <WithUnsentMark rowId={id} text={title} /> }),
+      column('title', t('project'), {
+        cell: ({ id, title }) => (
+          <WithUnsentMark rowId={id} text={title}>
+            <UnreadMessages projectId={id} />
+          </WithUnsentMark>
+        ),
+      }),
       column('customerName', t('customer'), { hideBelow: 560 }),
       column('siteAddress', t('siteAddress'), { hideBelow: 760 }),
       column('status', t('status'), {

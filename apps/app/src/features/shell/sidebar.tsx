@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRow } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { useActor, useCompany } from '../../platform/session/device-context';
+import { UnreadMessages } from '../chat/unread';
 import { EVERYDAY, isWithin, MORE, OFFICE_GROUPS } from './places';
 import { SyncChip } from './sync-chip';
 import { texts } from './texts';
@@ -35,6 +36,7 @@ export function Sidebar({ clock }: { clock?: ReactNode }) {
         <Text color={current ? 'action' : 'text'} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {href === '/projects' && <UnreadMessages />}
       </Touchable>
     );
   }
@@ -81,7 +83,7 @@ const useStyles = makeStyles(({ color, size }) => ({
     borderRadius: size.radius,
   },
   current: { backgroundColor: color.actionTint },
-  label: { flexShrink: 1, fontWeight: '500' },
+  label: { flex: 1, fontWeight: '500' },
   sync: { alignItems: 'flex-start', paddingVertical: space(1), paddingHorizontal: space(4) },
   user: { padding: space(2), borderTopWidth: 1, borderColor: color.line },
 }));

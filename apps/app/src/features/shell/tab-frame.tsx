@@ -4,6 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useTexts } from '../../platform/language';
 import { WhileShown } from '../../platform/navigation/while-shown';
+import { UnreadMessages } from '../chat/unread';
 import { EVERYDAY, MORE } from './places';
 import { texts } from './texts';
 
@@ -52,6 +53,11 @@ function TabBar({ state, insets }: BottomTabBarProps) {
           >
             <View style={[styles.pill, current && styles.current]}>
               <Icon name={icon} color={ink} />
+              {name === 'projects' && (
+                <View style={styles.badge}>
+                  <UnreadMessages />
+                </View>
+              )}
             </View>
             <Text variant="small" color={ink} strong={current} numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {t(name)}
@@ -67,5 +73,6 @@ const useStyles = makeStyles(({ color, size }) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: color.line, backgroundColor: color.surface },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: size.bar },
   pill: { paddingVertical: space(1), paddingHorizontal: space(4), borderRadius: size.radius },
+  badge: { position: 'absolute', top: -space(0.5), left: space(9) },
   current: { backgroundColor: color.actionTint },
 }));

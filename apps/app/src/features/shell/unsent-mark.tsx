@@ -1,4 +1,5 @@
 import { Inline, SyncMark, Text } from '@trades/ui';
+import type { ReactNode } from 'react';
 import { useTexts } from '../../platform/language';
 import { useIsUnsent } from '../../platform/session/device-context';
 import { texts } from './texts';
@@ -10,13 +11,14 @@ export function UnsentMark({ rowId }: { rowId: string }) {
 }
 
 /** A table's cell that names the row. */
-export function WithUnsentMark({ rowId, text }: { rowId: string; text: string }) {
+export function WithUnsentMark({ rowId, text, children }: { rowId: string; text: string; children?: ReactNode }) {
   return (
     <Inline grow>
       <Text numberOfLines={1} style={{ flexShrink: 1 }}>
         {text}
       </Text>
       <UnsentMark rowId={rowId} />
+      {children}
     </Inline>
   );
 }

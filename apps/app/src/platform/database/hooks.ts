@@ -1,6 +1,7 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { Entity, Row } from '@trades/kernel';
 import type { Query } from '@trades/sync/device';
+import { useEffect, useState } from 'react';
 import { useOpenDevice } from '../session/device-context';
 import type { Store } from './store';
 
@@ -22,6 +23,31 @@ export function useRead<Result>(
 ): Result | undefined {
   const { store } = useOpenDevice();
   return useQuery({ queryKey: ['local', entities.map(({ name }) => name), ...key], queryFn: () => read(store) }).data;
+}
+
+/** A long list, of which each page is read when it is wanted. A page's `next` is where the following one starts. */
+export function usePages<Page extends { next?: number }>(
+  entity: Entity,
+  key: unknown[],
+  read: (store: Store, start?: number) => Promise<Page>,
+) {
+  const { store } = useOpenDevice();
+  const [wanted, setWanted] = useState(1);
+  const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['local', entity.name, 'pages', ...key],
+    queryFn: ({ pageParam }) => read(store, pageParam),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: ({ next }: Page) => next,
+    // Whoever comes back starts at the first page again.
+    gcTime: 0,
+  });
+  const count = data?.pages.length ?? 0;
+  // Asked for until it is there, since a write cancels the read that is under way.
+  const isDue = count < wanted && hasNextPage && !isFetching;
+  useEffect(() => {
+    if (isDue) void fetchNextPage();
+  }, [isDue, fetchNextPage]);
+  return { pages: data?.pages, readMore: () => setWanted(count + 1) };
 }
 
 /** `null` if there is no such row, and absent for the instant of the first read. */
