@@ -72,21 +72,6 @@ create table settlements (
 );
 create index on settlements (company_id, document_id);
 
-create table deliveries (
-  like synced_row including all,
-  document_id uuid not null,
-  recipient text not null,
-  requested_at timestamptz not null,
-  state text not null,
-  cause text,
-  answer text not null,
-  attempts integer not null,
-  attempted_at timestamptz,
-  in_flight boolean not null,
-  foreign key (company_id, document_id) references documents initially deferred
-);
-create index on deliveries (company_id, document_id);
-
 -- Issued documents and their settlements must stay as they are (GoBD), whatever the code above them does.
 create function refuse_change() returns trigger language plpgsql as $$
 begin

@@ -4,7 +4,12 @@ create table reports (
   author_id uuid not null,
   recorded_at timestamptz not null,
   status text not null,
+  date date not null,
   text text not null,
+  hours numeric,
+  extra_work boolean not null,
+  signature_id uuid,
+  archived boolean not null,
   foreign key (company_id, project_id) references projects initially deferred,
   foreign key (company_id, author_id) references users initially deferred
 );
@@ -14,15 +19,31 @@ create table report_items (
   like synced_row including all,
   report_id uuid not null,
   project_id uuid not null,
+  author_id uuid not null,
   sort_key text not null,
   description text not null,
   quantity numeric,
   unit text not null,
   foreign key (company_id, report_id) references reports initially deferred,
-  foreign key (company_id, project_id) references projects initially deferred
+  foreign key (company_id, project_id) references projects initially deferred,
+  foreign key (company_id, author_id) references users initially deferred
 );
 create index on report_items (company_id, report_id);
 create index on report_items (company_id, project_id);
+
+create table report_recordings (
+  like synced_row including all,
+  report_id uuid not null,
+  project_id uuid not null,
+  author_id uuid not null,
+  audio text not null,
+  duration_ms integer not null,
+  foreign key (company_id, report_id) references reports initially deferred,
+  foreign key (company_id, project_id) references projects initially deferred,
+  foreign key (company_id, author_id) references users initially deferred
+);
+create index on report_recordings (company_id, report_id);
+create index on report_recordings (company_id, project_id);
 
 create table signatures (
   like synced_row including all,
@@ -53,3 +74,37 @@ end $$;
 
 create trigger freeze_signed after update or delete on signatures for each row execute function keep_signed();
 create trigger keep_all before truncate on signatures execute function keep_signed();
+
+create trigger freeze_signed after update or delete on reports
+  for each row when (old.signature_id is not null) execute function keep_signed();
+
+create function is_signed(company uuid, report uuid) returns boolean language sql stable
+  return exists (
+    select from signatures where company_id = company and subject_id = report and purpose = 'report_acceptance'
+  );
+
+create trigger freeze_signed after update or delete on report_items
+  for each row when (is_signed(old.company_id, old.report_id)) execute function keep_signed();
+create trigger close_signed after insert or update on report_items
+  for each row when (is_signed(new.company_id, new.report_id)) execute function keep_signed();
+
+create table deliveries (
+  like synced_row including all,
+  document_id uuid,
+  report_id uuid,
+  content_hash text,
+  recipient text not null,
+  requested_at timestamptz not null,
+  state text not null,
+  cause text,
+  answer text not null,
+  attempts integer not null,
+  attempted_at timestamptz,
+  in_flight boolean not null,
+  foreign key (company_id, document_id) references documents initially deferred,
+  foreign key (company_id, report_id) references reports initially deferred,
+  constraint of_one_thing check (num_nonnulls(document_id, report_id) = 1)
+);
+create index on deliveries (company_id, document_id);
+create index on deliveries (company_id, report_id);
+create index on deliveries (company_id, state);

@@ -16,6 +16,11 @@ create table photos (
 create index on photos (company_id, project_id);
 create index on photos (company_id, report_id);
 
+create trigger freeze_signed after update or delete on photos
+  for each row when (is_signed(old.company_id, old.report_id)) execute function keep_signed();
+create trigger close_signed after insert or update on photos
+  for each row when (is_signed(new.company_id, new.report_id)) execute function keep_signed();
+
 create table attachments (
   like synced_row including all,
   project_id uuid not null,

@@ -2,9 +2,11 @@ import { accountsFeature } from './features/accounts/feature';
 import { chatFeature } from './features/chat/feature';
 import { companyFeature } from './features/company/feature';
 import { customersFeature } from './features/customers/feature';
+import { deliveriesFeature } from './features/deliveries/feature';
 import { invoicingFeature } from './features/invoicing/feature';
 import { measurementsFeature } from './features/measurements/feature';
 import { mediaFeature } from './features/media/feature';
+import { reportsFeature } from './features/reports/feature';
 import { syncFeature } from './features/sync/feature';
 import { teamFeature } from './features/team/feature';
 import { timeFeature } from './features/time/feature';
@@ -19,6 +21,8 @@ export const FEATURES: Feature[] = [
   chatFeature,
   timeFeature,
   measurementsFeature,
+  reportsFeature,
   invoicingFeature,
+  deliveriesFeature,
   mediaFeature,
 ];

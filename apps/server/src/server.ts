@@ -65,7 +65,21 @@ export async function startServer(
     });
     const files = diskStore(settings.dataDir);
     const mail = createMailer(settings, db, secrets);
-    const services: Services = { settings, log, secrets, db, sync, signals, files, mail, jobs, print: createPrinter() };
+    const services: Services = {
+      settings,
+      log,
+      secrets,
+      db,
+      sync,
+      signals,
+      files,
+      mail,
+      jobs,
+      print: createPrinter(),
+      async announceFile(...arrival) {
+        for (const feature of features) await feature.onFileStored?.(...arrival);
+      },
+    };
     const features: ReturnType<Feature>[] = FEATURES.map((feature) => feature(services));
     parts.push(...features.flatMap((feature) => feature.parts ?? []));
 

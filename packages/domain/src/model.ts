@@ -10,7 +10,7 @@ import { photo } from './media/photo';
 import { assignment } from './planning/assignment';
 import { project } from './projects/project';
 import { task } from './projects/task';
-import { report, reportItem } from './reports/report';
+import { reports } from './reports/model';
 import { signature } from './signatures/signature';
 import { changeMember } from './team/change-member';
 import { invitation } from './team/invitation';
@@ -34,8 +34,7 @@ export const model: Model = {
     timeCorrection,
     ...absences.entities,
     overtimeAdjustment,
-    report,
-    reportItem,
+    ...reports.entities,
     ...measurements.entities,
     photo,
     attachment,
@@ -53,6 +52,7 @@ export const model: Model = {
     reopenTime,
     decideCorrection,
     ...absences.commands,
+    ...reports.commands,
     ...measurements.commands,
     ...chat.commands,
     ...invoicing.commands,

@@ -6,6 +6,7 @@ export type Fields = Record<string, Field>;
 type Name<F> = keyof F & string;
 type Values<F> = { [K in keyof F]: F[K] extends { schema: z.ZodType<infer Value> } ? Value : never };
 type Stored<F> = Values<F> & { id: string };
+type EditKind = 'create' | 'patch' | 'delete';
 type Defaulted<F> = { [K in keyof F]: F[K] extends { initial: unknown } ? K : never }[keyof F];
 
 export interface Declaration<F extends Fields, Editable extends string, Fixed extends string> {
@@ -31,9 +32,9 @@ export interface Declaration<F extends Fields, Editable extends string, Fixed ex
     deletable?: true;
     /** A record of work done, which even a deactivated user's phone may hand in. */
     evidence?: true;
-    allow(actor: Actor, row: Stored<F>, attempt: { kind: 'create' | 'patch' | 'delete'; fields: string[] }): boolean;
+    allow(actor: Actor, row: Stored<F>, attempt: { kind: EditKind; fields: string[] }): boolean;
     /** Refuses, by name, while the row is locked. */
-    guard?(row: Stored<F>, read: Reader): void | Promise<void>;
+    guard?(row: Stored<F>, read: Reader, kind: EditKind): void | Promise<void>;
     /** Further changes that a create (`before` is absent) or a patch brings with it. */
     also?(row: Stored<F>, before: Stored<F> | undefined, context: Context): Partial<Values<F>>;
   };

@@ -35,7 +35,7 @@ async function applyEdit(entity: Entity, context: Context, operation: Edit, merg
   // Not the whole row yet, since `also` may fill in a field.
   const missing = Object.keys(entity.fields).filter((key) => writable.includes(key) && row[key] === undefined);
   if (missing.length > 0) refuse('input.invalid', { fields: missing });
-  await rule.guard?.(row, tx);
+  await rule.guard?.(row, tx, kind);
 
   if (operation.kind === 'delete') return tx.delete(entity, id);
   if (operation.kind === 'create') return tx.insert(entity, { ...row, ...rule.also?.(row, undefined, context) });

@@ -1,4 +1,4 @@
-import type { Database, RejectionListener, ServerPart, SyncServer } from '@trades/sync/server';
+import type { Commit, Database, RejectionListener, ServerPart, SyncServer } from '@trades/sync/server';
 import type { FileOwner } from './files/links';
 import type { FileStore } from './files/store';
 import type { Http } from './http/routes';
@@ -9,6 +9,9 @@ import type { Printer } from './pdf/printer';
 import type { Signals } from './postgres/signals';
 import type { Secrets } from './secrets';
 import type { Settings } from './settings';
+
+/** Runs in the commit that records the arrival of a device's file. */
+type FileListener = (commit: Commit, companyId: string) => Promise<void>;
 
 export interface Services {
   settings: Settings;
@@ -22,12 +25,14 @@ export interface Services {
   mail: Mailer;
   jobs: Jobs;
   print: Printer;
+  announceFile: FileListener;
 }
 
 export type Feature = (services: Services) => {
   routes?(http: Http): void;
   parts?: ServerPart[];
   onRejected?: RejectionListener;
+  onFileStored?: FileListener;
   fileOwners?: FileOwner[];
   jobs?: JobHandler[];
 };

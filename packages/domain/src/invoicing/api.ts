@@ -1,8 +1,8 @@
 import { field } from '@trades/kernel';
 import * as z from 'zod';
+import { delivery } from '../deliveries/delivery';
 import { endpoint } from '../endpoint';
 import { linkFile } from '../files/api';
-import { delivery } from './delivery';
 import { document } from './document';
 import { WRITABLE_KINDS } from './fields';
 import { issueDocument } from './issue';

@@ -1,6 +1,6 @@
 import { command, field, refuse } from '@trades/kernel';
 import * as z from 'zod';
-import { delivery } from './delivery';
+import { delivery } from '../deliveries/delivery';
 import { document, hashField } from './document';
 import { contentHashOf, type Draft, readDraft } from './draft';
 import { gapsIn } from './gaps';

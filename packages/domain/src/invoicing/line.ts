@@ -30,12 +30,14 @@ export const documentLine = entity('document_lines', {
 
 export type DocumentLine = Row<typeof documentLine>;
 
+type Sorted = Pick<DocumentLine, 'id' | 'sortKey'>;
+
 /** Two devices can give two lines the same key, and then the id decides. */
-export const inOrder = (lines: readonly DocumentLine[]): DocumentLine[] =>
+export const inOrder = <Line extends Sorted>(lines: readonly Line[]): Line[] =>
   [...lines].sort((a, b) => ((a.sortKey === b.sortKey ? a.id < b.id : a.sortKey < b.sortKey) ? -1 : 1));
 
 /** The key of a line that follows all of `lines`. */
-export const sortKeyAfter = (lines: readonly DocumentLine[]): string =>
+export const sortKeyAfter = (lines: readonly Sorted[]): string =>
   generateKeyBetween(inOrder(lines).at(-1)?.sortKey, null);
 
 /** The new keys that put the line at `index` of `ordered` after the next one. */

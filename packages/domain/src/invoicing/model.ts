@@ -1,8 +1,8 @@
 import type { Model } from '@trades/kernel';
+import { delivery } from '../deliveries/delivery';
 import { billHours } from './bill-hours';
 import { copyDocument } from './copy';
 import { decideQuote } from './decide-quote';
-import { delivery } from './delivery';
 import { document } from './document';
 import { invoiceQuote } from './invoice-quote';
 import { issueDocument } from './issue';

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { Delivery } from './delivery';
+import type { Delivery } from '../deliveries/delivery';
 import type { Document } from './document';
 import type { Settlement } from './settlement';
 import { sum } from './totals';

@@ -1,7 +1,7 @@
 import { type Actor, entity, field, isAdmin, type Row } from '@trades/kernel';
 import type { Project } from '../projects/project';
+import { isAuthorOrAdmin } from '../team/author';
 import { ATTACHMENT } from './kinds';
-import { isAuthorOrAdmin } from './photo';
 
 /** A plan, a data sheet or another document of a project, which its crew can read. */
 export const attachment = entity('attachments', {

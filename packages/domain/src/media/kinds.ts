@@ -22,6 +22,8 @@ export const ATTACHMENT: FileKind = {
   types: ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'],
 };
 
+export const RECORDING_MS_MAX = 5 * 60_000;
+
 /** Five minutes of 16-bit mono WAV at 48 kHz are 29 MB. */
 export const RECORDING: FileKind = {
   name: 'recording',

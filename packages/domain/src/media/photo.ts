@@ -1,5 +1,7 @@
-import { type Actor, entity, field, initially, isAdmin, optional, type Row } from '@trades/kernel';
+import { entity, field, initially, optional, type Row } from '@trades/kernel';
 import * as z from 'zod';
+import { checkUnsigned, report } from '../reports/report';
+import { isAuthorOrAdmin } from '../team/author';
 import { PHOTO } from './kinds';
 
 export const INKS = ['red', 'yellow', 'blue'] as const;
@@ -17,9 +19,6 @@ const stroke = z.object({
     .max(500),
 });
 
-export const isAuthorOrAdmin = (actor: Actor, row: { authorId: string }): boolean =>
-  isAdmin(actor) || row.authorId === actor.userId;
-
 export const photo = entity('photos', {
   fields: {
     projectId: field.ref('projects', 'archive'),
@@ -35,11 +34,14 @@ export const photo = entity('photos', {
   },
   workerSees: { granted: 'projectId' },
   edit: {
-    fields: ['reportId', 'caption', 'strokes'],
-    createWith: ['projectId', 'authorId', 'file', 'width', 'height', 'takenAt'],
+    fields: ['caption', 'strokes'],
+    createWith: ['projectId', 'reportId', 'authorId', 'file', 'width', 'height', 'takenAt'],
     deletable: true,
     evidence: true,
     allow: isAuthorOrAdmin,
+    async guard({ reportId }, read, kind) {
+      if (reportId && kind !== 'create') checkUnsigned(await read.get(report, reportId));
+    },
   },
 });
 

@@ -2,6 +2,7 @@ import { defineTexts } from '../../platform/language/texts';
 
 export const refusals = defineTexts({
   en: {
+    'delivery.awaitingFiles': 'The mail goes out once every photo and signature has been uploaded.',
     'delivery.pdfUnreadable': 'The server cannot read the stored PDF. Tell whoever runs it.',
     'delivery.underWay': 'A mail to this address is already on its way.',
     'document.changedMeanwhile': 'The document was changed in the meantime. Check it, then issue it again.',
@@ -28,6 +29,7 @@ export const refusals = defineTexts({
     'settlement.zero': 'Enter an amount other than zero.',
   },
   de: {
+    'delivery.awaitingFiles': 'Die E-Mail geht hinaus, sobald alle Fotos und Unterschriften hochgeladen sind.',
     'delivery.pdfUnreadable':
       'Der Server kann das gespeicherte PDF nicht lesen. Wenden Sie sich an die Person, die ihn betreibt.',
     'delivery.underWay': 'Eine E-Mail an diese Adresse ist bereits unterwegs.',

@@ -1,4 +1,3 @@
-import type { Delivery } from '@trades/domain/invoicing/delivery';
 import type { DocumentState } from '@trades/domain/invoicing/state';
 import { Status, type StatusProps } from '@trades/ui';
 import { useTexts } from '../../platform/language';
@@ -19,18 +18,6 @@ const STATES: Record<DocumentState, Look> = {
   expired: { tone: 'waiting', icon: 'calendar' },
 };
 
-const DELIVERIES: Record<Delivery['state'], Look> = {
-  queued: { tone: 'waiting' },
-  retrying: { tone: 'waiting', icon: 'retry' },
-  accepted: { tone: 'done' },
-  failed: { tone: 'problem' },
-  unknown: { tone: 'waiting', icon: 'warning' },
-};
-
 export function DocumentStatus({ state }: { state: DocumentState }) {
   return <Status label={useTexts(texts)(`state.${state}`)} {...STATES[state]} />;
-}
-
-export function DeliveryStatus({ state }: Pick<Delivery, 'state'>) {
-  return <Status label={useTexts(texts)(`mail.${state}`)} {...DELIVERIES[state]} />;
 }

@@ -142,16 +142,3 @@ export const settlementTexts = defineTexts({
     'field.documentId': 'Rechnung',
   },
 });
-
-export const deliveryTexts = defineTexts({
-  en: {
-    'document.send': 'Document to be mailed',
-    'field.recipient': 'To',
-    'field.documentId': 'Document',
-  },
-  de: {
-    'document.send': 'Beleg zum Versenden',
-    'field.recipient': 'An',
-    'field.documentId': 'Beleg',
-  },
-});

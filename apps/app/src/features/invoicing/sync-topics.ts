@@ -1,16 +1,14 @@
 import { billHours } from '@trades/domain/invoicing/bill-hours';
 import { copyDocument } from '@trades/domain/invoicing/copy';
 import { decideQuote } from '@trades/domain/invoicing/decide-quote';
-import { delivery } from '@trades/domain/invoicing/delivery';
 import { document } from '@trades/domain/invoicing/document';
 import { invoiceQuote } from '@trades/domain/invoicing/invoice-quote';
 import { issueDocument } from '@trades/domain/invoicing/issue';
 import { documentLine } from '@trades/domain/invoicing/line';
-import { sendDocument } from '@trades/domain/invoicing/send';
 import { recordPayment, reverseSettlement } from '@trades/domain/invoicing/settle';
 import { settlement } from '@trades/domain/invoicing/settlement';
 import { topic } from '../sync/topic';
-import { deliveryTexts, documentTexts, lineTexts, settlementTexts } from './sync-texts';
+import { documentTexts, lineTexts, settlementTexts } from './sync-texts';
 
 export const syncTopics = [
   topic({
@@ -38,5 +36,4 @@ export const syncTopics = [
     namedBy: ['documentId'],
     money: ['amount'],
   }),
-  topic({ entity: delivery, commands: [sendDocument], texts: deliveryTexts, namedBy: ['documentId'] }),
 ];

@@ -1,5 +1,5 @@
 import { type Attachment, attachment } from '@trades/domain/media/attachment';
-import { isAuthorOrAdmin } from '@trades/domain/media/photo';
+import { isAuthorOrAdmin } from '@trades/domain/team/author';
 import { refuse } from '@trades/kernel';
 import { ListRow, Menu } from '@trades/ui';
 import { useState } from 'react';

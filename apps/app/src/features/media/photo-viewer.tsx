@@ -1,4 +1,5 @@
-import { isAuthorOrAdmin, type Photo, photo } from '@trades/domain/media/photo';
+import { type Photo, photo } from '@trades/domain/media/photo';
+import { isAuthorOrAdmin } from '@trades/domain/team/author';
 import {
   Button,
   FullScreen,

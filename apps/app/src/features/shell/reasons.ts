@@ -10,6 +10,7 @@ import { refusals as measurements } from '../measurements/refusals';
 import { refusals as media } from '../media/refusals';
 import { refusals as planning } from '../planning/refusals';
 import { refusals as projects } from '../projects/refusals';
+import { refusals as reports } from '../reports/refusals';
 import { refusals as signatures } from '../signatures/refusals';
 import { refusals as sync } from '../sync/refusals';
 import { refusals as team } from '../team/refusals';
@@ -26,6 +27,7 @@ const FEATURES = [
   media,
   planning,
   projects,
+  reports,
   signatures,
   sync,
   team,

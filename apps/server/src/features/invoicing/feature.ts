@@ -3,7 +3,7 @@ import { sendDocument } from '@trades/domain/invoicing/send';
 import { afterCommand } from '@trades/sync/server';
 import type { Feature } from '../../platform/feature';
 import { fileOwner } from '../../platform/files/links';
-import { deliveryJob, queueDelivery } from './deliver';
+import { queueDelivery } from '../deliveries/queue';
 import { draftPdfRoutes } from './draft-pdf';
 import { issuePart } from './issue';
 import { issueRoutes } from './issue-routes';
@@ -20,5 +20,4 @@ export const invoicingFeature: Feature = (services) => ({
     afterCommand(sendDocument, (context, { id }) => queueDelivery(context, services.jobs, id)),
   ],
   fileOwners: [fileOwner(document, 'pdfHash', ({ number }) => ({ type: 'application/pdf', name: `${number}.pdf` }))],
-  jobs: [deliveryJob(services)],
 });

@@ -1,5 +1,5 @@
+import { delivery, latestDelivery } from '@trades/domain/deliveries/delivery';
 import { assignNumber, issueAndSend, reviewDocument } from '@trades/domain/invoicing/api';
-import { delivery, latestDelivery } from '@trades/domain/invoicing/delivery';
 import { document } from '@trades/domain/invoicing/document';
 import { contentHashOf, contentOf, readDraft } from '@trades/domain/invoicing/draft';
 import { gapsIn } from '@trades/domain/invoicing/gaps';

@@ -7,7 +7,7 @@ import { refuse } from '@trades/kernel';
 import { afterCommand, type Commit, type ServerPart } from '@trades/sync/server';
 import { drawNumber } from '../../platform/counters';
 import type { Services } from '../../platform/feature';
-import { queueDelivery } from './deliver';
+import { queueDelivery } from '../deliveries/queue';
 import { documentPaper } from './paper';
 
 /** Numbers, freezes and renders a document that `issueDocument` has locked. A refusal gives the number back. */

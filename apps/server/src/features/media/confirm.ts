@@ -18,7 +18,11 @@ export async function isWanted(read: Reader, file: RecordFile): Promise<boolean>
   return row?.[file.field] === file.hash;
 }
 
-export function confirmRoute({ serve }: Http, { db, sync, files }: Services, unfinished: Unfinished): void {
+export function confirmRoute(
+  { serve }: Http,
+  { db, sync, files, announceFile }: Services,
+  unfinished: Unfinished,
+): void {
   const inTurn = pLimit(CHECKS_AT_ONCE_MAX);
 
   async function store(companyId: string, file: RecordFile, uploaded: Buffer): Promise<void> {
@@ -28,10 +32,12 @@ export function confirmRoute({ serve }: Http, { db, sync, files }: Services, unf
     const storedHash = await files.put(companyId, bytes);
     const thumbnailHash = thumbnail && (await files.put(companyId, thumbnail));
     const stored = { ...file, companyId, type, storedHash, thumbnailHash };
-    await sync.write(companyId, async ({ tx, db }) => {
+    await sync.write(companyId, async (commit) => {
+      const { tx, db } = commit;
       await db.insert(mediaFiles).values(stored).onConflictDoNothing();
       // The record reaches every device that may see it once more, which tells them that its file is here.
       if (await isWanted(tx, file)) await tx.update(entity, file.rowId, {});
+      await announceFile(commit, companyId);
     });
   }
 

@@ -136,6 +136,7 @@ export function table(pen: Pen, given: Table): Strip[] {
       atBreak: breakAfter(line === 0 ? rows[index - 1] : row),
     })),
   );
+  if (given.sums.length === 0) return [head, ...body];
   const last = body.at(-1);
   if (last) last.keepWithNext = true;
   return [head, ...body, ...sumStrips(pen, given)];

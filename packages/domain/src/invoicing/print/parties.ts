@@ -20,7 +20,7 @@ export function addressOf({ buyer, seller, language }: Snapshot): string[] {
 export const accountOf = ({ iban, bic }: Snapshot['seller']): string[] =>
   present(iban && `IBAN ${friendlyFormatIBAN(iban)}`, iban && bic && `BIC ${bic}`);
 
-export function footerOf({ seller }: Snapshot, { words }: Voice): string[][] {
+export function footerOf({ seller }: Pick<Snapshot, 'seller'>, { words }: Voice): string[][] {
   const labelled = (label: string, value: string | null) => value && `${label} ${value}`;
   const register = present(
     labelled(words.seat, seller.registeredSeat),

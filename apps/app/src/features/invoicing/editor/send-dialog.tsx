@@ -14,7 +14,7 @@ import { useDraft } from '../../../platform/forms/drafts';
 import { useBind } from '../../../platform/forms/use-edits';
 import { useExplain, useFormat, useLanguage, useTexts } from '../../../platform/language';
 import { useDevice, useSyncState } from '../../../platform/session/device-context';
-import { NoMail } from '../no-mail';
+import { NoMail } from '../../deliveries/no-mail';
 import { listKindOf } from '../paths';
 import { refusedIssues } from '../refused';
 import { texts as sharedTexts } from '../texts';

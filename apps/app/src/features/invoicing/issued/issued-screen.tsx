@@ -1,7 +1,8 @@
-import { delivery } from '@trades/domain/invoicing/delivery';
+import { delivery } from '@trades/domain/deliveries/delivery';
 import { document, isIssued } from '@trades/domain/invoicing/document';
 import { type Draft, snapshotOf } from '@trades/domain/invoicing/draft';
 import { present } from '@trades/domain/invoicing/print/voice';
+import { sendDocument } from '@trades/domain/invoicing/send';
 import { settlement } from '@trades/domain/invoicing/settlement';
 import { balanceOf, stateOf } from '@trades/domain/invoicing/state';
 import { WORDS } from '@trades/domain/invoicing/words';
@@ -12,15 +13,15 @@ import { downloadFile, openFile } from '../../../platform/browser/files';
 import { useRead } from '../../../platform/database/hooks';
 import { useAction } from '../../../platform/forms';
 import { useFormat, useLanguage, useTexts } from '../../../platform/language';
-import { useSyncState } from '../../../platform/session/device-context';
+import { useDevice, useSyncState } from '../../../platform/session/device-context';
 import { useToday } from '../../../platform/session/use-today';
+import { Deliveries } from '../../deliveries/deliveries';
 import { PaperScreen } from '../paper/paper-screen';
 import { documentPath, listKindOf } from '../paths';
 import { DocumentStatus } from '../statuses';
 import { texts as sharedTexts } from '../texts';
 import { useCopyItems } from '../use-copy-items';
 import { usePdf } from '../use-pdf';
-import { Deliveries } from './deliveries';
 import { PaymentDialog, Payments } from './payments';
 import { texts } from './texts';
 import { useQuoteActions } from './use-quote-actions';
@@ -35,6 +36,7 @@ const useHistory = (documentId: string) =>
   }));
 
 export function IssuedScreen({ draft, notices }: { draft: Draft; notices: ReactNode }) {
+  const device = useDevice();
   const { document: row, customer, project, quote } = draft;
   const t = useTexts(texts);
   const shared = useTexts(sharedTexts);
@@ -116,7 +118,15 @@ export function IssuedScreen({ draft, notices }: { draft: Draft; notices: ReactN
           { label: t('invoice'), value: linkTo(history.invoice) },
         ]}
       />
-      {issued && <Deliveries draft={draft} deliveries={history.deliveries} />}
+      {issued && (
+        <Deliveries
+          deliveries={history.deliveries}
+          customerEmail={draft.customer.email}
+          onSend={(recipient) =>
+            device.run(sendDocument, { id: device.newId(), documentId: draft.document.id, recipient })
+          }
+        />
+      )}
       {balance && <Payments settlements={history.settlements} />}
       {balance && paying && <PaymentDialog documentId={row.id} balance={balance} onClose={() => setPaying(false)} />}
     </PaperScreen>

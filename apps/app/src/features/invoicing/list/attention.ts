@@ -1,9 +1,7 @@
-import { delivery } from '@trades/domain/invoicing/delivery';
+import { delivery, TROUBLED } from '@trades/domain/deliveries/delivery';
 import { useRows } from '../../../platform/database/hooks';
 import { useToday } from '../../../platform/session/use-today';
 import { type Summary, useSummaries } from './use-summaries';
-
-const TROUBLED = ['retrying', 'failed', 'unknown'] as const;
 
 /** The oldest first. */
 export function useOverdueInvoices(): Summary[] | undefined {
@@ -15,7 +13,7 @@ export function useOverdueInvoices(): Summary[] | undefined {
 /** The documents whose latest mail is retrying, failed or unconfirmed. One that was paid or answered did arrive. */
 export function useTroubledMail(): Summary[] | undefined {
   const troubled = useRows(delivery, { where: { state: { in: TROUBLED } } });
-  const summaries = useSummaries({ id: { in: troubled?.map(({ documentId }) => documentId) ?? [] } });
+  const summaries = useSummaries({ id: { in: troubled?.flatMap(({ documentId }) => documentId ?? []) ?? [] } });
   return (
     troubled &&
     summaries?.filter(

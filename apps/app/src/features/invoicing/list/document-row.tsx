@@ -3,8 +3,9 @@ import { WORDS } from '@trades/domain/invoicing/words';
 import { Inline, ListRow, SyncMark, useTheme } from '@trades/ui';
 import { useFormat, useLanguage, useTexts } from '../../../platform/language';
 import { useIsUnsent } from '../../../platform/session/device-context';
+import { DeliveryStatus } from '../../deliveries/delivery-status';
 import { documentPath } from '../paths';
-import { DeliveryStatus, DocumentStatus } from '../statuses';
+import { DocumentStatus } from '../statuses';
 import { texts } from '../texts';
 import type { Summary } from './use-summaries';
 

@@ -1,5 +1,5 @@
 import { customer } from '@trades/domain/customers/customer';
-import { delivery, latestDelivery } from '@trades/domain/invoicing/delivery';
+import { delivery, latestDelivery } from '@trades/domain/deliveries/delivery';
 import { document } from '@trades/domain/invoicing/document';
 import { documentLine, inOrder } from '@trades/domain/invoicing/line';
 import { settlement } from '@trades/domain/invoicing/settlement';
@@ -31,8 +31,8 @@ export type Summary = Awaited<ReturnType<typeof readSummaries>>[number];
 
 const among = (ids: string[] = []) => (ids.length > NAMED_IDS_MAX ? undefined : { in: ids });
 
-function byDocument<Part extends { documentId: string }>(parts: Part[]): (id: string) => Part[] {
-  const groups = new Map<string, Part[]>(parts.map(({ documentId }) => [documentId, []]));
+function byDocument<Part extends { documentId: string | null }>(parts: Part[]): (id: string) => Part[] {
+  const groups = new Map<string | null, Part[]>(parts.map(({ documentId }) => [documentId, []]));
   for (const part of parts) groups.get(part.documentId)?.push(part);
   return (id) => groups.get(id) ?? [];
 }

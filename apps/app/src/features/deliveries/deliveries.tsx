@@ -1,24 +1,27 @@
-import type { Delivery } from '@trades/domain/invoicing/delivery';
-import type { Draft } from '@trades/domain/invoicing/draft';
+import { type Delivery, delivery } from '@trades/domain/deliveries/delivery';
 import { present } from '@trades/domain/invoicing/print/voice';
-import { sendDocument } from '@trades/domain/invoicing/send';
 import { Button, Inline, Section, Stack, Text } from '@trades/ui';
 import { useState } from 'react';
-import { FormDialog, FormText, useForm } from '../../../platform/forms';
-import { useExplain, useFormat, useTexts } from '../../../platform/language';
-import { useDevice, useIsUnsent } from '../../../platform/session/device-context';
-import { NoMail } from '../no-mail';
-import { DeliveryStatus } from '../statuses';
-import { texts as sharedTexts } from '../texts';
+import { FormDialog, FormText, useForm } from '../../platform/forms';
+import { useExplain, useFormat, useTexts } from '../../platform/language';
+import { useCompany, useIsUnsent } from '../../platform/session/device-context';
+import { DeliveryStatus } from './delivery-status';
+import { NoMail } from './no-mail';
 import { texts } from './texts';
 
-const schema = sendDocument.input.pick({ recipient: true });
+const schema = delivery.schema.pick({ recipient: true });
 
-/** `deliveries` come newest first. */
-export function Deliveries({ draft, deliveries }: { draft: Draft; deliveries: Delivery[] }) {
+interface DeliveriesProps {
+  /** Newest first. */
+  deliveries: Delivery[];
+  customerEmail: string | null;
+  onSend(recipient: string): Promise<unknown>;
+}
+
+export function Deliveries({ deliveries, customerEmail, onSend }: DeliveriesProps) {
   const t = useTexts(texts);
   const [sending, setSending] = useState(false);
-  const { mailReady } = draft.company;
+  const { mailReady } = useCompany();
   const label = t(deliveries.length > 0 ? 'sendAgain' : 'sendByMail');
   return (
     <Section
@@ -32,8 +35,8 @@ export function Deliveries({ draft, deliveries }: { draft: Draft; deliveries: De
       {sending && (
         <MailDialog
           title={label}
-          documentId={draft.document.id}
-          recipient={draft.customer.email ?? deliveries[0]?.recipient ?? ''}
+          onSend={onSend}
+          recipient={customerEmail ?? deliveries[0]?.recipient ?? ''}
           onClose={() => setSending(false)}
         />
       )}
@@ -66,20 +69,20 @@ function Mailing({ id, recipient, state, cause, answer, requestedAt, attemptedAt
   );
 }
 
-interface MailDialogProps extends Pick<Delivery, 'documentId' | 'recipient'> {
+interface MailDialogProps extends Pick<DeliveriesProps, 'onSend'> {
+  recipient: string;
   title: string;
   onClose(): void;
 }
 
-function MailDialog({ title, documentId, recipient, onClose }: MailDialogProps) {
-  const t = useTexts(sharedTexts);
-  const device = useDevice();
+function MailDialog({ title, recipient, onSend, onClose }: MailDialogProps) {
+  const t = useTexts(texts);
   const form = useForm({
     schema,
     values: { recipient },
     draft: false,
     async onSubmit(values) {
-      await device.run(sendDocument, { ...values, id: device.newId(), documentId });
+      await onSend(values.recipient);
       onClose();
     },
   });

@@ -1,10 +1,13 @@
 import { entity, field, initially, optional, type Row } from '@trades/kernel';
 import { emailAddress } from '../company/contact';
 
-/** One mailing of an issued document. */
+/** One mailing of an issued document or of a final report. */
 export const delivery = entity('deliveries', {
   fields: {
-    documentId: field.ref('documents', 'archive'),
+    documentId: optional(field.ref('documents', 'archive')),
+    reportId: optional(field.ref('reports', 'archive')),
+    /** Of the report as its sender saw it. An issued document cannot change. */
+    contentHash: optional(field.name(64)),
     recipient: field.format(emailAddress),
     requestedAt: field.instant(),
     /** `accepted` is by the company's mail server. An `unknown` one may have gone out, so only a person resends it. */
@@ -24,7 +27,16 @@ export const delivery = entity('deliveries', {
 
 export type Delivery = Row<typeof delivery>;
 
-/** The one whose state a document shows: a later mailing settles an earlier failure. */
+/** A mail in this state has no job. The arrival of its last file gives it one. */
+export const AWAITING_FILES = { state: 'queued', cause: 'delivery.awaitingFiles' } as const;
+
+export const TROUBLED = ['retrying', 'failed', 'unknown'] as const;
+
+/** Finds the mailings of the same thing to the same address. */
+export const sameMailAs = ({ documentId, reportId, recipient }: Partial<Delivery>) =>
+  reportId ? { reportId, recipient } : { documentId, recipient };
+
+/** The one whose state a document or a report shows: a later mailing settles an earlier failure. */
 export const latestDelivery = <Mailing extends Pick<Delivery, 'id' | 'requestedAt'>>(
   deliveries: readonly Mailing[],
 ): Mailing | undefined => [...deliveries].sort((a, b) => (a.requestedAt + a.id < b.requestedAt + b.id ? -1 : 1)).at(-1);

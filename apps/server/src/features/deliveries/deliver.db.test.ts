@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
+import { delivery } from '@trades/domain/deliveries/delivery';
 import { assignNumber, issueAndSend } from '@trades/domain/invoicing/api';
-import { delivery } from '@trades/domain/invoicing/delivery';
 import { sendDocument } from '@trades/domain/invoicing/send';
 import { v7 } from 'uuid';
 import { expect, test } from 'vitest';

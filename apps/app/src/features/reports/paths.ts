@@ -1,0 +1,3 @@
+export const reportPath = (id: string): string => `/reports/${id}`;
+
+export const reportsPath = (projectId: string): string => `/projects/${projectId}?tab=reports`;
