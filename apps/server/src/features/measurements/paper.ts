@@ -6,14 +6,12 @@ import type { Sheet } from '@trades/domain/measurements/sheet';
 import { unitLabel } from '@trades/domain/measurements/units';
 import { type Wording, wordingOf } from '@trades/domain/measurements/wording';
 import { WORDS } from '@trades/domain/measurements/words';
-import { paragraph, type Strip, space } from '../../platform/pdf/flow';
+import { paragraph, space } from '../../platform/pdf/flow';
 import { oneLine } from '../../platform/pdf/letterhead';
 import { type Paper, plainLetterhead } from '../../platform/pdf/paper';
-import type { Pen } from '../../platform/pdf/pen';
-import { INK, LEFT, lineHeight, mm, STYLES } from '../../platform/pdf/style';
+import { signatureLines } from '../../platform/pdf/signature-lines';
+import { STYLES } from '../../platform/pdf/style';
 import { type Table, table } from '../../platform/pdf/table';
-
-const SIGNATURE = { width: mm(72), height: mm(24) };
 
 function rowsOf({ groups, sums, language }: Sheet, wording: Wording): Table {
   const labels = DOCUMENT_WORDS[language].columns;
@@ -39,17 +37,6 @@ function rowsOf({ groups, sums, language }: Sheet, wording: Wording): Table {
     sums: sums.map(wording.sum),
   };
 }
-
-const signatureLines = (pen: Pen, labels: string[]): Strip => ({
-  height: SIGNATURE.height + lineHeight(STYLES.small) + 2,
-  draw(top) {
-    for (const [index, label] of labels.entries()) {
-      const from = index === 0 ? LEFT : pen.right - SIGNATURE.width;
-      pen.rule(top + SIGNATURE.height, { from, to: from + SIGNATURE.width, color: INK.text });
-      pen.write(label, STYLES.small, from, top + SIGNATURE.height + 2);
-    }
-  },
-});
 
 export function sheetPaper(sheet: Sheet, authorName: string): Paper {
   const { measurement, project, customer, company, language } = sheet;

@@ -20,6 +20,8 @@ interface Frame {
 
 export const space = (height: number): Strip => ({ height, keepWithNext: true });
 
+export const PAGE_BREAK: Strip = space(0);
+
 const UNBROKEN_LINES_MAX = 8;
 
 /** A short text stays whole. A long one leaves at least two lines on either side of a break. */
@@ -58,7 +60,7 @@ export function flow(strips: Strip[], frame: Frame): void {
   const blocks = blocksOf(strips, (frame.bottom - frame.top) * 0.75);
   for (const [index, block] of blocks.entries()) {
     const footHeight = blocks[index + 1]?.[0]?.atBreak?.().foot.height ?? 0;
-    if (y + heightOf(block) + footHeight > frame.bottom) {
+    if (block[0] === PAGE_BREAK || y + heightOf(block) + footHeight > frame.bottom) {
       const carry = block[0]?.atBreak?.();
       if (carry) place(carry.foot);
       frame.addPage();

@@ -4,6 +4,8 @@ import { INK, LEFT, lineHeight, mm, STYLES, type Style } from './style';
 
 const GAP = mm(4);
 const PADDING = 4.5;
+const DENSE = { gap: mm(2.5), padding: 1.2, scale: 0.85 };
+const ROOMY = { gap: GAP, padding: PADDING, scale: 1 };
 const DESCRIPTION_WIDTH_MIN = mm(42);
 
 const CARRY_HEIGHT = lineHeight(STYLES.aside) + 2 * PADDING;
@@ -25,10 +27,13 @@ export interface Table {
   sums: { label: string; value: string; strong: boolean }[];
   /** The labels under which a page break shows the rows' `carried`. */
   carry?: { forward: string; brought: string };
+  /** Smaller and tighter, so that a month of days fits a page. */
+  dense?: boolean;
 }
 
 /** Each column is as wide as its content, and the description takes the rest. Very long figures shrink the type. */
-function measureColumns(pen: Pen, { columns, rows }: Table) {
+function measureColumns(pen: Pen, { columns, rows, dense }: Table) {
+  const { gap, padding, scale: scaleMax } = dense ? DENSE : ROOMY;
   const widths = columns.map(({ key, label }) =>
     key === 'description'
       ? 0
@@ -37,25 +42,25 @@ function measureColumns(pen: Pen, { columns, rows }: Table) {
           ...rows.map((row) => pen.width(row.cells[key] ?? '', STYLES.body)),
         ),
   );
-  const room = pen.right - LEFT - GAP * (columns.length - 1);
+  const room = pen.right - LEFT - gap * (columns.length - 1);
   const taken = widths.reduce((all, width) => all + width);
-  const scale = Math.min(1, (room - DESCRIPTION_WIDTH_MIN) / taken);
+  const scale = Math.min(scaleMax, (room - DESCRIPTION_WIDTH_MIN) / taken);
   const textWidth = room - taken * scale;
 
   let left = LEFT;
   const placed = columns.map((column, index) => {
     const width = column.key === 'description' ? textWidth : (widths[index] ?? 0) * scale;
     const x = column.align === 'left' ? left : left + width;
-    left += width + GAP;
+    left += width + gap;
     return { ...column, x };
   });
-  return { columns: placed, textWidth, scaled: (style: Style) => ({ ...style, size: style.size * scale }) };
+  return { columns: placed, textWidth, padding, scaled: (style: Style) => ({ ...style, size: style.size * scale }) };
 }
 
 function rowStrips(
   pen: Pen,
   row: TableRow,
-  { columns, textWidth, scaled }: ReturnType<typeof measureColumns>,
+  { columns, textWidth, padding, scaled }: ReturnType<typeof measureColumns>,
 ): Strip[] {
   const { isHeading, details = [] } = row;
   const style = scaled(isHeading ? STYLES.strong : STYLES.body);
@@ -67,8 +72,8 @@ function rowStrips(
 
   return lines.map((each, index) => {
     const isLast = index === lines.length - 1;
-    const above = index === 0 ? PADDING * (isHeading ? 2.5 : 1) : 0;
-    const height = above + lineHeight(each.style) + (isLast ? PADDING : 0);
+    const above = index === 0 ? padding * (isHeading ? 2.5 : 1) : 0;
+    const height = above + lineHeight(each.style) + (isLast ? padding : 0);
     return {
       height,
       keepWithNext: isHeading || holdsNextLine(index, lines.length),
