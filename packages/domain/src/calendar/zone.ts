@@ -27,8 +27,10 @@ export const instantAt = (date: string, time: string, zone: string): string =>
 export const startOfDay = (date: string, zone: string): string =>
   toInstant(Temporal.PlainDate.from(date).toZonedDateTime(zone));
 
-/** The instants of the week that begins on `monday`, as a range for a query. */
-export const weekSpan = (monday: string, zone: string) => ({
-  gte: startOfDay(monday, zone),
-  lt: startOfDay(addDays(monday, 7), zone),
+/** The instants of the days `from` to `to`, as a range for a query. */
+export const daySpan = (from: string, to: string, zone: string) => ({
+  gte: startOfDay(from, zone),
+  lt: startOfDay(addDays(to, 1), zone),
 });
+
+export const weekSpan = (monday: string, zone: string) => daySpan(monday, addDays(monday, 6), zone);

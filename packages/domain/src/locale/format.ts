@@ -39,6 +39,12 @@ function decimalFormat(locale: string, options: Intl.NumberFormatOptions = {}) {
   };
 }
 
+/** `7:05` */
+export function hoursAndMinutes(minutes: number): string {
+  const size = Math.abs(minutes);
+  return `${minutes < 0 ? '-' : ''}${Math.floor(size / 60)}:${String(size % 60).padStart(2, '0')}`;
+}
+
 /** Keep the result: it holds its Intl formatters, which are slow to make on a phone. */
 export function createFormats({ language, country, currency, timeZone }: Place) {
   const locale = `${language}-${country}`;
@@ -52,6 +58,8 @@ export function createFormats({ language, country, currency, timeZone }: Place) 
   const styles = {
     date: { ...dayAndMonth, year: 'numeric', timeZone: 'UTC' },
     day: { ...dayAndMonth, weekday: 'short', timeZone: 'UTC' },
+    weekday: { weekday: 'short', timeZone: 'UTC' },
+    month: { month: 'long', year: 'numeric', timeZone: 'UTC' },
     time: { hour: '2-digit', minute: '2-digit', timeZone },
     dateTime: { ...dayAndMonth, year: 'numeric', hour: '2-digit', minute: '2-digit', timeZone },
   } as const;
@@ -75,15 +83,16 @@ export function createFormats({ language, country, currency, timeZone }: Place) 
     date,
     /** Of a `YYYY-MM-DD` date, with its weekday and no year. */
     day: (value: string) => calendar('day').format(new Date(value)),
+    /** From 0 for Monday, as which 2024 began. */
+    weekday: (index: number) => calendar('weekday').format(Date.UTC(2024, 0, 1 + index)),
+    /** Of a `YYYY-MM` month. */
+    month: (value: string) => calendar('month').format(new Date(`${value}-01`)),
     dateRange: (from: string, to: string) => (from === to ? date(from) : `${date(from)} – ${date(to)}`),
     /** Of an instant. */
     time: (instant: string) => calendar('time').format(new Date(instant)),
     /** Of an instant. */
     dateTime: (instant: string) => calendar('dateTime').format(new Date(instant)),
     /** `7:05 h` */
-    duration(minutes: number) {
-      const size = Math.abs(minutes);
-      return `${minutes < 0 ? '-' : ''}${Math.floor(size / 60)}:${String(size % 60).padStart(2, '0')}\u00a0h`;
-    },
+    duration: (minutes: number) => `${hoursAndMinutes(minutes)}\u00a0h`,
   };
 }

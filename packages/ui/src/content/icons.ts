@@ -8,6 +8,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Brush from 'lucide-react-native/icons/brush';
 import Building from 'lucide-react-native/icons/building';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -55,6 +56,7 @@ import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
@@ -63,6 +65,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 
 export const ICONS = {
+  absence: TreePalm,
   add: Plus,
   alert: CircleAlert,
   approve: CheckCheck,
@@ -118,6 +121,7 @@ export const ICONS = {
   stop: Square,
   task: ListChecks,
   team: Users,
+  timesheet: CalendarClock,
   undo: Undo2,
   unsent: CloudUpload,
   waiting: Hourglass,

@@ -2,6 +2,7 @@ import { linkFile } from '@trades/domain/files/api';
 import { linkDraftPdf } from '@trades/domain/invoicing/api';
 import { document } from '@trades/domain/invoicing/document';
 import { refuse } from '@trades/kernel';
+import { catchUp } from '../../platform/session/catch-up';
 import { useOpenDevice } from '../../platform/session/device-context';
 import { refusedIssues } from './refused';
 
@@ -9,22 +10,18 @@ import { refusedIssues } from './refused';
 export function usePdf(id: string) {
   const { device, client } = useOpenDevice();
 
-  async function catchUp() {
-    if ((await device.sync()) !== 'online') refuse('connection.offline');
-  }
-
   const issued = async () =>
     client.server + (await client.call(linkFile, { entity: document.name, id, field: 'pdfHash' })).path;
 
   return {
     issued,
     async justIssued() {
-      await catchUp();
+      await catchUp(device);
       const refusal = refusedIssues(device.getState().outbox, id)[0]?.refusal;
       return refusal ? refuse(refusal.reason, refusal.details) : issued();
     },
     async draft() {
-      await catchUp();
+      await catchUp(device);
       return client.server + (await client.call(linkDraftPdf, { id })).path;
     },
   };

@@ -3,13 +3,14 @@ import { copyToQuote, quoteOf } from '@trades/domain/measurements/copy-to-quote'
 import { asSeen, finishSheet, reopenSheet } from '@trades/domain/measurements/finish';
 import { isInCharge, measurement } from '@trades/domain/measurements/measurement';
 import type { Sheet } from '@trades/domain/measurements/sheet';
-import { isAdmin, refuse } from '@trades/kernel';
+import { isAdmin } from '@trades/kernel';
 import { Button, Menu, type MenuItem, useTheme } from '@trades/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { openFile } from '../../platform/browser/files';
 import { useAction } from '../../platform/forms';
 import { useTexts } from '../../platform/language';
+import { catchUp } from '../../platform/session/catch-up';
 import { useActor, useOpenDevice } from '../../platform/session/device-context';
 import { documentPath } from '../invoicing/paths';
 import { RenameSheetDialog } from './rename-dialogs';
@@ -33,8 +34,7 @@ export function SheetActions({ sheet }: { sheet: Sheet }) {
   const restore = () => device.patch(measurement, id, { archived: false });
 
   async function findPdf() {
-    // The server prints what it has, so what waits here goes first.
-    if ((await device.sync()) !== 'online') refuse('connection.offline');
+    await catchUp(device);
     return client.server + (await client.call(linkSheetPdf, { id })).path;
   }
 

@@ -1,3 +1,4 @@
+import { hoursAndMinutes } from '@trades/domain/locale/format';
 import {
   Checkbox,
   type CheckboxProps,
@@ -12,10 +13,12 @@ import {
 import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import type { PasswordName } from './drafts';
+import { readDuration } from './spell-duration';
 import {
   DateField,
   DecimalField,
   type DecimalFieldProps,
+  DurationField,
   isDecimal,
   TimeField,
   type ValueFieldProps,
@@ -85,6 +88,14 @@ export function FormInteger<Values>({ form, name, ...rest }: Bound<Values, NameO
       onChange={change}
     />
   );
+}
+
+/** Typed as hours, and held as minutes. */
+export function FormDuration<Values>({ form, name, ...rest }: Bound<Values, NameOf<Values, number>, ValueFieldProps>) {
+  const { value, onChange, ...bound } = useBinding<number | string | null>(form, name);
+  const change = (text: string | null) => onChange(readDuration(text ?? '') ?? text);
+  const shown = typeof value === 'number' ? hoursAndMinutes(value) : value;
+  return <DurationField onSubmit={form.submit} {...rest} {...bound} value={shown} onChange={change} />;
 }
 
 export function FormDate<Values>({ form, name, ...rest }: BoundText<Values, ValueFieldProps>) {

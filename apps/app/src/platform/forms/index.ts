@@ -1,3 +1,4 @@
+export { DeleteButton } from './delete-button';
 export * from './fields';
 export { Form, FormDialog } from './form';
 export { timeOfDay } from './spell-time';

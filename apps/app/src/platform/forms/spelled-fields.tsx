@@ -1,8 +1,10 @@
+import { hoursAndMinutes } from '@trades/domain/locale/format';
 import { readNumber } from '@trades/domain/locale/read-number';
 import { Button, CalendarButton, SpelledField, type SpelledFieldProps, type Spelling } from '@trades/ui';
 import { useMemo } from 'react';
 import { useFormat, useLanguage, useTexts } from '../language';
 import { dateSpelling, isDate } from './spell-date';
+import { readDuration } from './spell-duration';
 import { isTime, readTime, stepTime } from './spell-time';
 import { texts } from './texts';
 
@@ -98,4 +100,21 @@ export function TimeField(field: ValueFieldProps) {
       </>
     );
   return <SpelledField inputMode="decimal" spelling={spelling} buttons={steppers} {...field} />;
+}
+
+/** The value is `H:MM`, with a minus if it is negative. */
+export function DurationField(field: ValueFieldProps) {
+  const t = useTexts(texts);
+  const spelling: Spelling = {
+    advice: t('durationAdvice'),
+    write: (value) => value,
+    read(text) {
+      const minutes = readDuration(text);
+      if (minutes === undefined) return undefined;
+      const value = hoursAndMinutes(minutes);
+      // Someone who types 7.30 may have meant half past.
+      return { value, note: /[.,]/.test(text) ? t('readAs', { value }) : undefined };
+    },
+  };
+  return <SpelledField figures spelling={spelling} {...field} />;
 }
