@@ -1,3 +1,4 @@
+import { absencesFeature } from './features/absences/feature';
 import { accountsFeature } from './features/accounts/feature';
 import { chatFeature } from './features/chat/feature';
 import { companyFeature } from './features/company/feature';
@@ -10,6 +11,7 @@ import { reportsFeature } from './features/reports/feature';
 import { syncFeature } from './features/sync/feature';
 import { teamFeature } from './features/team/feature';
 import { timeFeature } from './features/time/feature';
+import { timesheetsFeature } from './features/timesheets/feature';
 import type { Feature } from './platform/feature';
 
 export const FEATURES: Feature[] = [
@@ -20,6 +22,8 @@ export const FEATURES: Feature[] = [
   customersFeature,
   chatFeature,
   timeFeature,
+  absencesFeature,
+  timesheetsFeature,
   measurementsFeature,
   reportsFeature,
   invoicingFeature,

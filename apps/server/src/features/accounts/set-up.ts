@@ -8,6 +8,7 @@ import { sql } from 'drizzle-orm';
 import { v7 as uuid } from 'uuid';
 import type { Services } from '../../platform/feature';
 import { secretLink } from '../../platform/settings';
+import { fillHolidays } from '../absences/holidays';
 import { addAccount, hashPassword } from './accounts';
 
 export interface Founding {
@@ -56,6 +57,7 @@ export async function createCompany(
     await permit?.(commit.db);
     const defaults = countryDefaults(given.country, commit.now.slice(0, 10));
     await commit.tx.insert(company, { ...defaults, ...given, id: companyId });
+    await fillHolidays(commit, companyId);
     return addAccount(commit, { companyId, name, email, role: 'admin', passwordHash });
   });
 }

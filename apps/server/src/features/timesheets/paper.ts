@@ -1,0 +1,73 @@
+import { present } from '@trades/domain/invoicing/print/voice';
+import type { Timesheet } from '@trades/domain/timesheets/timesheet';
+import type { Wording } from '@trades/domain/timesheets/wording';
+import { PAGE_BREAK, paragraph, type Strip, space } from '../../platform/pdf/flow';
+import { oneLine } from '../../platform/pdf/letterhead';
+import { type Paper, plainLetterhead } from '../../platform/pdf/paper';
+import type { Pen } from '../../platform/pdf/pen';
+import { signatureLines } from '../../platform/pdf/signature-lines';
+import { LEFT, lineHeight, mm, STYLES } from '../../platform/pdf/style';
+import { type Table, table } from '../../platform/pdf/table';
+import type { WordedSheets } from './read';
+
+const FIGURES_PER_ROW = 5;
+const FIGURE_HEIGHT = lineHeight(STYLES.small) + lineHeight(STYLES.title) + 4;
+
+const daysOf = (sheet: Timesheet, { words, lines, cells }: Wording): Table => ({
+  dense: true,
+  columns: [
+    { key: 'day', label: words.day, align: 'left' },
+    ...(['start', 'end', 'break', 'duration'] as const).map((key) => ({
+      key,
+      label: words[key],
+      align: 'right' as const,
+    })),
+    { key: 'description', label: words.activity, align: 'left' },
+    { key: 'status', label: words.status, align: 'left' },
+    ...(['credited', 'target', 'difference'] as const).map((key) => ({
+      key,
+      label: words.minutes[key],
+      align: 'right' as const,
+    })),
+  ],
+  rows: lines(sheet).map((line) => {
+    const { activity, ...rest } = cells(line);
+    return { cells: { ...rest, description: oneLine(activity) }, details: line.remarks };
+  }),
+  sums: [],
+});
+
+const figureGrid = (pen: Pen, figures: ReturnType<Wording['figures']>): Strip => ({
+  height: Math.ceil(figures.length / FIGURES_PER_ROW) * FIGURE_HEIGHT,
+  draw(top) {
+    for (const [index, { label, value, strong }] of figures.entries()) {
+      const x = LEFT + ((index % FIGURES_PER_ROW) * (pen.right - LEFT)) / FIGURES_PER_ROW;
+      const y = top + Math.floor(index / FIGURES_PER_ROW) * FIGURE_HEIGHT;
+      pen.write(label, STYLES.small, x, y);
+      pen.write(value, strong ? STYLES.title : STYLES.address, x, y + lineHeight(STYLES.small));
+    }
+  },
+});
+
+/** Each person begins a page, so that the sheets can be handed out. */
+export function sheetsPaper({ firm, month, language, sheets, wording, title }: WordedSheets): Paper {
+  const { words, formats } = wording;
+  const heading = `${title} ${formats.month(month)}`;
+  return {
+    ...plainLetterhead(firm),
+    language,
+    heading,
+    content: (pen) =>
+      sheets.flatMap(({ person, sheet }, index) => [
+        ...(index === 0 ? [] : [PAGE_BREAK]),
+        // Later pages have the heading in their running head.
+        ...paragraph(pen, present(index === 0 && heading, oneLine(person.name)).join(' · '), STYLES.title, 0),
+        space(6),
+        figureGrid(pen, wording.figures(sheet)),
+        ...paragraph(pen, sheet.isOver ? '' : words.unfinished, STYLES.small, 0),
+        space(8),
+        ...table(pen, daysOf(sheet, wording)),
+        signatureLines(pen, [words.employeeSigns, words.employerSigns], mm(13)),
+      ]),
+  };
+}
