@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import { Form, FormChips, type FormHandle, FormInteger, FormText } from '../../platform/forms';
 import { LANGUAGE_OPTIONS, useTexts } from '../../platform/language';
 import { useCompany } from '../../platform/session/device-context';
+import { HolidayRegionField } from '../absences/region-field';
 import { BankFields, CODE, FirmFields, InvoicePrefixField, RegionFields, TaxAndRateFields } from './company-fields';
 import { LogoSection } from './logo-section';
 import type { TAB_SCHEMAS } from './tabs';
@@ -20,6 +21,7 @@ export function DetailsForm({ form }: TabProps<'details'>) {
     <Form form={form} gap={8}>
       <Section title={t('nameAndAddress')}>
         <FirmFields form={form} />
+        <HolidayRegionField form={form} />
       </Section>
       <Section title={t('contact')}>
         <FormText form={form} name="email" label={t('email')} inputMode="email" optional />

@@ -23,6 +23,7 @@ export const BILLING_FIELDS = {
 export const TAB_SCHEMAS = {
   details: company.schema.pick({
     ...FIRM_FIELDS,
+    region: true,
     email: true,
     phone: true,
     website: true,

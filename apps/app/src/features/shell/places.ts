@@ -6,6 +6,9 @@ export const EVERYDAY = [place('today', 'home', '/'), place('projects', 'project
 
 export const MORE = place('more', 'more');
 
+// A worker has these too, for themselves, and reaches them from Time.
+const PERSONNEL = [place('timesheets', 'timesheet'), place('absences', 'absence')];
+
 export const OFFICE_GROUPS = [
   [
     place('approvals', 'approve'),
@@ -13,10 +16,16 @@ export const OFFICE_GROUPS = [
     place('quotes', 'quote'),
     place('invoices', 'invoice'),
   ],
+  PERSONNEL,
   [place('team', 'team'), place('company', 'company')],
 ];
 
-const OFFICE_FOLDERS: string[] = [...OFFICE_GROUPS.flat().map(({ name }) => name), 'documents'];
+const OFFICE_FOLDERS: string[] = [
+  ...OFFICE_GROUPS.filter((group) => group !== PERSONNEL)
+    .flat()
+    .map(({ name }) => name),
+  'documents',
+];
 
 export const isWithin = (path: string, parent: string): boolean => path === parent || path.startsWith(`${parent}/`);
 

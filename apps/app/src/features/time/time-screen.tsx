@@ -9,6 +9,7 @@ import { useFix } from '../../platform/forms';
 import { joined, useFormat, useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useActor, useCompany } from '../../platform/session/device-context';
+import { OwnTimeAccounts } from '../timesheets/own-accounts';
 import { ClockButton } from './clock-button';
 import { ClockCard } from './clock-card';
 import { EntryDialog } from './entry-dialog';
@@ -41,7 +42,7 @@ export function TimeScreen() {
       mainAction={<ClockButton />}
     >
       <ClockCard />
-      <Divider />
+      <OwnTimeAccounts />
       <WeekPicker week={week} minutes={totalMinutes(entries ?? [])} />
       {entries?.length === 0 && <NoHours hint={t('noHoursHint')} />}
       <Days entries={entries ?? []} onOpen={open} />

@@ -8,6 +8,8 @@ import { useCount, useRows } from '../../platform/database/hooks';
 import { useFormat, useTexts } from '../../platform/language';
 import { useCompany } from '../../platform/session/device-context';
 import { DeliveryStatus } from '../deliveries/delivery-status';
+import { texts as absenceTexts } from '../absences/texts';
+import { useWaitingAbsences } from '../absences/use-leave';
 import { useOverdueInvoices, useTroubledMail } from '../invoicing/list/attention';
 import { documentPath } from '../invoicing/paths';
 import { SomeRows } from '../shell/some-rows';
@@ -46,6 +48,8 @@ function useTimeNeeds(): (Need | false)[] | undefined {
   const names = useUserNames();
   const { timeZone } = useCompany();
   const review = useReview();
+  const word = useTexts(absenceTexts);
+  const absences = useWaitingAbsences() ?? [];
   const count = useCount(timeEntry, { status: 'submitted' });
   const oldest = useRows(timeEntry, { where: { status: 'submitted' }, orderBy: { startedAt: 'asc' }, limit: 1 });
   if (!oldest || count === undefined) return undefined;
@@ -69,6 +73,13 @@ function useTimeNeeds(): (Need | false)[] | undefined {
     },
     toReview('corrections', 'edit'),
     toReview('unended', 'warning'),
+    absences.length > 0 && {
+      id: 'absences',
+      leading: <Icon name="absence" color="waiting" />,
+      title: word('waiting', { count: absences.length }),
+      subtitle: someOf(absences.map(({ userId }) => names.get(userId))),
+      href: '/approvals?show=absences',
+    },
   ];
 }
 

@@ -6,6 +6,8 @@ import { useState } from 'react';
 import { useRows } from '../../../platform/database/hooks';
 import { useTexts } from '../../../platform/language';
 import { useUrlState } from '../../../platform/navigation/url-state';
+import { useWaitingAbsences } from '../../absences/use-leave';
+import { WaitingAbsences } from '../../absences/waiting-absences';
 import { EntryDialog } from '../entry-dialog';
 import { NoHours } from '../no-hours';
 import { useWeek, WeekPicker } from '../week';
@@ -18,7 +20,7 @@ import { useDecisions } from './use-decisions';
 import { WeekList } from './week-list';
 import { WeekTable } from './week-table';
 
-const VIEWS = ['all', 'waiting', 'review'] as const;
+const VIEWS = ['all', 'waiting', 'review', 'absences'] as const;
 const NONE: ReadonlySet<string> = new Set();
 
 export function ApprovalsScreen() {
@@ -35,8 +37,14 @@ export function ApprovalsScreen() {
   const read = useRows(timeEntry, { where: { startedAt: week.span }, orderBy: { startedAt: 'asc' } });
   const entries = read ?? [];
   const waiting = entries.filter(awaitsDecision);
-  const shown = { all: entries, waiting, review: [] }[view];
-  const counts = { all: undefined, waiting: waiting.length, review: useReview().count };
+  const shown = { all: entries, waiting, review: [], absences: [] }[view];
+  const showsWeek = view === 'all' || view === 'waiting';
+  const counts = {
+    all: undefined,
+    waiting: waiting.length,
+    review: useReview().count,
+    absences: useWaitingAbsences()?.length,
+  };
   const selected = shown.filter(({ id }) => selectedIds.has(id));
   const toDecide = (selected.length > 0 ? selected : shown).filter(awaitsDecision);
   const toReopen = selected.filter(canReopen);
@@ -64,7 +72,7 @@ export function ApprovalsScreen() {
     <Screen
       title={t('approvals')}
       back={isOffice ? undefined : '/more'}
-      layout={view === 'review' ? 'form' : 'fill'}
+      layout={showsWeek ? 'fill' : 'form'}
       toolbar={
         <Tabs
           label={t('show')}
@@ -98,8 +106,9 @@ export function ApprovalsScreen() {
       }
     >
       {view === 'review' && <Review onOpen={open} />}
-      {view !== 'review' && !isOffice && <WeekList {...shared} header={header} />}
-      {view !== 'review' && isOffice && (
+      {view === 'absences' && <WaitingAbsences />}
+      {showsWeek && !isOffice && <WeekList {...shared} header={header} />}
+      {showsWeek && isOffice && (
         <>
           {header}
           <WeekTable {...shared} selectedIds={selectedIds} onSelect={select} />

@@ -1,0 +1,1 @@
+export { AbsencesScreen as default } from '../../../features/absences/absences-screen';
