@@ -16,8 +16,11 @@ export interface Store extends DeviceStore {
     where?: Query<E>['where'],
   ): Promise<Pick<Row<E>, Field | 'id'>[]>;
   count<E extends Entity>(entity: E, where?: Query<E>['where']): Promise<number>;
-  /** `listener` is told the names of the entities that each write changed. */
-  observe(listener: (entityNames: Set<string>) => void): () => void;
+  /**
+   * `listener` is told the names of the entities that each write changed. The write waits for it, so
+   * that what follows a save never acts on a screen that does not show the save yet.
+   */
+  observe(listener: (entityNames: Set<string>) => unknown): () => void;
   /** Lets the reads and writes that are under way finish first. */
   close(): Promise<void>;
 }
@@ -39,7 +42,7 @@ export async function openStore(driver: SqliteDriver, ownEntities: readonly Enti
   });
   const find = <E extends Entity>(entity: E, query: Query<E>) =>
     database.get(entity.name).query(toClauses(query as Query));
-  const listeners = new Set<(entityNames: Set<string>) => void>();
+  const listeners = new Set<(entityNames: Set<string>) => unknown>();
 
   return {
     close,
@@ -68,7 +71,7 @@ export async function openStore(driver: SqliteDriver, ownEntities: readonly Enti
         return statement ? [statement] : [];
       });
       await database.adapter.unsafeExecute({ sqls });
-      for (const listener of listeners) listener(changed);
+      await Promise.allSettled([...listeners].map(async (listener) => listener(changed)));
     },
 
     observe(listener) {
