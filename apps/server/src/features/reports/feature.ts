@@ -1,13 +1,15 @@
 import { photo } from '@trades/domain/media/photo';
 import { linkReportPdf } from '@trades/domain/reports/api';
 import { report } from '@trades/domain/reports/report';
+import { sendReport } from '@trades/domain/reports/send';
 import { isAuthorOrAdmin } from '@trades/domain/team/author';
 import { refuse } from '@trades/kernel';
-import { afterCreate } from '@trades/sync/server';
+import { afterCommand, afterCreate } from '@trades/sync/server';
 import type { Feature } from '../../platform/feature';
 import { paperLinks } from '../../platform/pdf/links';
-import { releaseMail, sendPart } from './await-files';
+import { queueWithFiles, releaseMail } from '../deliveries/await-files';
 import { reportPaper } from './paper';
+import { filesOfMailing } from './pictures';
 import { readPrintable } from './printable';
 
 /** A photo that its report cannot take, above all one that arrives after the signature, stays with the project. */
@@ -35,6 +37,9 @@ export const reportsFeature: Feature = (services) => ({
       return seen ? linkTo(caller.companyId, body) : refuse('record.missing', { entity: report.name });
     });
   },
-  parts: [strayPhotoPart, sendPart(services.jobs)],
-  onFileStored: (commit, companyId) => releaseMail(commit, companyId, services.jobs),
+  parts: [
+    strayPhotoPart,
+    afterCommand(sendReport, (context, { id }) => queueWithFiles(context, services.jobs, id, filesOfMailing)),
+  ],
+  onFileStored: (commit, companyId) => releaseMail(commit, companyId, services.jobs, filesOfMailing),
 });

@@ -1,18 +1,14 @@
 import { present } from '@trades/domain/invoicing/print/voice';
 import { unitLabel } from '@trades/domain/measurements/units';
-import type { Signature } from '@trades/domain/signatures/signature';
-import { paragraph, type Strip, space } from '../../platform/pdf/flow';
+import { leading, paragraph, type Strip, space } from '../../platform/pdf/flow';
 import { oneLine } from '../../platform/pdf/letterhead';
 import { type Paper, plainLetterhead } from '../../platform/pdf/paper';
 import type { Pen } from '../../platform/pdf/pen';
-import { INK, LEFT, lineHeight, mm, STYLES } from '../../platform/pdf/style';
+import { STYLES } from '../../platform/pdf/style';
 import { table } from '../../platform/pdf/table';
+import { signatureStrip } from '../signatures/print';
 import { photoStrips } from './photo-strips';
 import type { Printable } from './printable';
-
-const SIGNATURE = { width: mm(72), height: mm(28) };
-
-const leading = (strips: Strip[]): Strip[] => strips.map((strip) => ({ ...strip, keepWithNext: true }));
 
 const section = (pen: Pen, title: string, body: Strip[]): Strip[] =>
   body.length === 0 ? [] : [...leading(paragraph(pen, title, STYLES.title, 18)), ...body];
@@ -36,22 +32,9 @@ function itemStrips(pen: Pen, { content: { items }, words, formats, language }: 
 }
 
 function signatureStrips(pen: Pen, { signatures, pictures, words, formats }: Printable): Strip[] {
-  function stripOf({ id, signerName, signedAt }: Signature): Strip {
-    const lines = pen.wrap(`${oneLine(signerName)}\n${formats.dateTime(signedAt)}`, STYLES.value, pen.right - LEFT);
-    const jpeg = pictures.get(id);
-    return {
-      height: SIGNATURE.height + 3 + lines.length * lineHeight(STYLES.value),
-      draw(top) {
-        const base = top + SIGNATURE.height;
-        if (jpeg) pen.pdf.image(jpeg, LEFT, top, { fit: [SIGNATURE.width, SIGNATURE.height] });
-        else pen.write(words.notUploaded, STYLES.small, LEFT, base - mm(6));
-        pen.rule(base, { to: LEFT + SIGNATURE.width, color: INK.text });
-        pen.writeLines(lines, STYLES.value, LEFT, base + 3);
-      },
-    };
-  }
   if (signatures.length === 0) return [];
-  return [...leading(paragraph(pen, words.statement, STYLES.body, 4)), space(4), ...signatures.map(stripOf)];
+  const strips = signatures.map((row) => signatureStrip(pen, row, pictures.get(row.id), { words, formats }));
+  return [...leading(paragraph(pen, words.statement, STYLES.body, 4)), space(4), ...strips];
 }
 
 export function reportPaper(printable: Printable): Paper {

@@ -5,7 +5,8 @@ import { createFormats } from '@trades/domain/locale/format';
 import { readSources, versionsOf } from '@trades/domain/reports/content';
 import { titleOf, WORDS } from '@trades/domain/reports/words';
 import type { Services } from '../../platform/feature';
-import { filesOf, readPictures } from './pictures';
+import { readPictures } from '../media/pictures';
+import { filesOf } from './pictures';
 
 export type Printable = Awaited<ReturnType<typeof readPrintable>>;
 

@@ -38,6 +38,9 @@ export function paragraph(pen: Pen, text: string, style: Style, spaceBefore: num
   return [space(spaceBefore), ...strips];
 }
 
+/** Keeps `strips` on the page of what follows them. */
+export const leading = (strips: Strip[]): Strip[] => strips.map((strip) => ({ ...strip, keepWithNext: true }));
+
 const heightOf = (strips: Strip[]) => strips.reduce((all, { height }) => all + height, 0);
 
 function blocksOf(strips: Strip[], heightMax: number): Strip[][] {
