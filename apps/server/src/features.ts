@@ -7,6 +7,7 @@ import { deliveriesFeature } from './features/deliveries/feature';
 import { invoicingFeature } from './features/invoicing/feature';
 import { measurementsFeature } from './features/measurements/feature';
 import { mediaFeature } from './features/media/feature';
+import { notificationsFeature } from './features/notifications/feature';
 import { reportsFeature } from './features/reports/feature';
 import { syncFeature } from './features/sync/feature';
 import { teamFeature } from './features/team/feature';
@@ -29,4 +30,5 @@ export const FEATURES: Feature[] = [
   invoicingFeature,
   deliveriesFeature,
   mediaFeature,
+  notificationsFeature,
 ];

@@ -59,6 +59,9 @@ export async function startServer(
       nowMs,
       onFault,
       onChange: (companyId, live) => announce(postgres, companyId, live).catch(onFault),
+      async onApplied(...applied) {
+        for (const feature of features) await feature.onApplied?.(...applied);
+      },
       async onRejected(...rejection) {
         for (const feature of features) await feature.onRejected?.(...rejection);
       },

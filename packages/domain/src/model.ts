@@ -7,6 +7,7 @@ import { invoicing } from './invoicing/model';
 import { measurements } from './measurements/model';
 import { attachment } from './media/attachment';
 import { photo } from './media/photo';
+import { markNotificationsRead, notification } from './notifications/notification';
 import { assignment } from './planning/assignment';
 import { project } from './projects/project';
 import { task } from './projects/task';
@@ -42,6 +43,7 @@ export const model: Model = {
     signature,
     ...chat.entities,
     ...invoicing.entities,
+    notification,
   ],
   commands: [
     changeMember,
@@ -56,5 +58,6 @@ export const model: Model = {
     ...measurements.commands,
     ...chat.commands,
     ...invoicing.commands,
+    markNotificationsRead,
   ],
 };

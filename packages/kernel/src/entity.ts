@@ -16,6 +16,8 @@ export interface Declaration<F extends Fields, Editable extends string, Fixed ex
    * field that holds a project or customer they were granted.
    */
   workerSees: 'all' | 'none' | { own: NoInfer<Name<F>> } | { granted: NoInfer<Name<F>> | 'id' };
+  /** An admin, too, gets only the rows that `workerSees` calls their `own`. */
+  personal?: true;
   /** A row grants the record in `scope` to the user in `to`, or to everyone who was granted the row. */
   grants?: { scope: NoInfer<Name<F>>; to: NoInfer<Name<F>> | 'holders' };
   /** Fields that only make sense together, and so are sent and merged as one. */

@@ -21,9 +21,10 @@ export const scopeField = ({ workerSees }: Entity): string | undefined =>
 /** Changes whenever a declaration changes what a device would be sent. */
 export const describeShape = (model: Model): string =>
   JSON.stringify(
-    model.entities.map(({ name, workerSees, fields }) => [
+    model.entities.map(({ name, workerSees, personal, fields }) => [
       name,
       workerSees,
+      personal,
       Object.entries(fields).map(([key, { storage, adminOnly }]) => [key, storage, adminOnly]),
     ]),
   );

@@ -1,4 +1,4 @@
-import type { Commit, Database, RejectionListener, ServerPart, SyncServer } from '@trades/sync/server';
+import type { AppliedListener, Commit, Database, RejectionListener, ServerPart, SyncServer } from '@trades/sync/server';
 import type { FileOwner } from './files/links';
 import type { FileStore } from './files/store';
 import type { Http } from './http/routes';
@@ -31,6 +31,7 @@ export interface Services {
 export type Feature = (services: Services) => {
   routes?(http: Http): void;
   parts?: ServerPart[];
+  onApplied?: AppliedListener;
   onRejected?: RejectionListener;
   onFileStored?: FileListener;
   fileOwners?: FileOwner[];

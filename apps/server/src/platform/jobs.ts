@@ -38,8 +38,8 @@ export function handleJob<Data extends object>(
 }
 
 export interface Jobs {
-  /** With a transaction's `db`, the job exists only if that commits, and starts as soon as it has. */
-  enqueue<Data extends object>(db: Database, kind: JobKind<Data>, data: Data): Promise<void>;
+  /** With a transaction's `db`, the job exists only if that commits, and starts as soon as it has, or at `due`. */
+  enqueue<Data extends object>(db: Database, kind: JobKind<Data>, data: Data, due?: Date): Promise<void>;
 }
 
 export function createJobs({ pool, signals }: Postgres, log: Log) {
@@ -78,11 +78,11 @@ export function createJobs({ pool, signals }: Postgres, log: Log) {
     }
   }
 
-  const enqueue: Jobs['enqueue'] = async (db, kind, data) => {
+  const enqueue: Jobs['enqueue'] = async (db, kind, data, due) => {
     await boss.send(kind.name, data, {
       db: within(db),
       // Due already, even if the embedded database's clock has not ticked before it is fetched.
-      startAfter: new Date(Date.now() - 60_000),
+      startAfter: due ?? new Date(Date.now() - 60_000),
       retryLimit: kind.retries,
       retryDelay: kind.retryDelaySeconds,
       retryBackoff: true,

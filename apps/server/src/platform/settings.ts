@@ -42,6 +42,10 @@ const environment = z.object({
   SMTP_FROM: smtpSettings.shape.fromAddress.optional().describe('an e-mail address'),
   ALLOW_PRIVATE_SMTP: flag,
   SIGN_IN_MAIL_VIA_COMPANY: flag,
+  ALLOW_PRIVATE_PUSH: flag,
+  EXPO_PROJECT_ID: z.guid().optional().describe('the id of an Expo project, which is a UUID'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  EXPO_PUSH_URL: origin.default('https://exp.host').describe('an address without a path, such as https://exp.host'),
   FURTHER_COMPANIES: flag,
   TRUSTED_PROXIES: addresses.default([]).describe('IP addresses or CIDR ranges, separated by commas'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn').describe('silent, error, warn or info'),
@@ -69,6 +73,10 @@ export function readSettings(variables: Record<string, string | undefined>) {
     operatorSmtp: operatorSmtp(env),
     allowPrivateSmtp: env.ALLOW_PRIVATE_SMTP,
     signInMailViaCompany: env.SIGN_IN_MAIL_VIA_COMPANY,
+    allowPrivatePush: env.ALLOW_PRIVATE_PUSH,
+    expoPush: env.EXPO_PROJECT_ID
+      ? { projectId: env.EXPO_PROJECT_ID, accessToken: env.EXPO_ACCESS_TOKEN, url: env.EXPO_PUSH_URL }
+      : undefined,
     furtherCompanies: env.FURTHER_COMPANIES,
     trustedProxies: env.TRUSTED_PROXIES,
     logLevel: env.LOG_LEVEL,

@@ -64,3 +64,12 @@ function grantedBy(entity: Granting, companyId: string, scopes: unknown[]): SQL 
   return sql`select ${user} as user_id, ${columnOf(scope)} as scope_id from ${tableOf(entity)} r ${join}
              where r.company_id = ${companyId} and r.deleted_at is null and ${columnOf(scope)} = any(${idList(scopes)})`;
 }
+
+/** The users who have been granted a project or a customer, and still have it. */
+export async function holdersOf(db: Database, companyId: string, scopeId: string): Promise<string[]> {
+  const holders = await query<{ id: string }>(
+    db,
+    sql`select user_id as id from sync_access where company_id = ${companyId} and scope_id = ${scopeId} and active`,
+  );
+  return holders.map(({ id }) => id);
+}

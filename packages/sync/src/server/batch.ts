@@ -4,13 +4,14 @@ import { commandNamed, entityNamed } from '../lookup';
 import { type Operation, operation as operationSchema, type PushRequest } from '../protocol';
 import type { OpenCommit } from './commit';
 import { correctedTime, winningChanges } from './merge';
-import type { Caller, RejectionListener, ServerContext, ServerPart } from './parts';
+import type { AppliedListener, Caller, RejectionListener, ServerContext, ServerPart } from './parts';
 import { workerReach } from './reach';
 import { findReceipts, type Receipt, storeReceipts } from './receipts';
 
 export interface Rules {
   model: Model;
   parts?: ServerPart[];
+  onApplied?: AppliedListener;
   onRejected?: RejectionListener;
 }
 
@@ -31,7 +32,7 @@ export async function applyBatch(rules: Rules, commit: OpenCommit, push: Push, b
   const operations = new Map(batch.map((sent) => [sent, operationSchema.safeParse(sent).data]));
   commit.tx.expect([...operations.values()].flatMap((operation) => (operation && subjectOf(operation)) ?? []));
 
-  return onceEach(commit, push.caller, batch, async (sent) => {
+  const receipts = await onceEach(commit, push.caller, batch, async (sent) => {
     const operation = operations.get(sent) ?? refuse('sync.unknownOperation');
     if (!push.caller.active && !isEvidence(model, operation)) refuse('account.deactivated');
     if (operation.kind !== 'command') await reach?.checkRow(entityNamed(model, operation.entity), operation.rowId);
@@ -45,6 +46,11 @@ export async function applyBatch(rules: Rules, commit: OpenCommit, push: Push, b
     });
     return { result: { id: sent.id, status: 'applied' }, touched };
   });
+
+  const { tx, db, now } = commit;
+  const context = { tx, db, now, actor: push.caller, replay: push.request.replay ?? false };
+  await commit.edit({ at: now }, async () => rules.onApplied?.(context, [...tx.effects]));
+  return receipts;
 }
 
 export async function rejectOne(rules: Rules, commit: OpenCommit, push: Push, sent: Sent, refusal: Refusal) {

@@ -1,6 +1,7 @@
 import type { Actor, Command, Context, Entity, Refusal } from '@trades/kernel';
 import type * as z from 'zod';
 import type { Operation } from '../protocol';
+import type { Effect } from '../workspace';
 import type { Commit } from './commit';
 
 /** Who is asking, as the database says now. */
@@ -26,6 +27,12 @@ export interface ServerPart {
 
 /** Runs in the transaction that records a rejection. */
 export type RejectionListener = (context: ServerContext, operation: Operation, refusal: Refusal) => Promise<void>;
+
+/**
+ * Runs once at the end of a push's commit, with the server's own rights. `effects` are those of all
+ * its operations, so a duplicate adds none.
+ */
+export type AppliedListener = (context: Omit<ServerContext, 'at'>, effects: readonly Effect[]) => Promise<void>;
 
 export function afterCommand<Input extends z.ZodType>(
   command: Command<Input>,

@@ -12,7 +12,7 @@ export const entitiesFor = (model: Model, { role }: Actor): Entity[] =>
  * commit in which a row last changed for this actor, so a new grant brings a project's history.
  */
 export function visibleRows(entity: Entity, { companyId, userId, role }: Actor): SQL {
-  const sees = role === 'admin' ? 'all' : entity.workerSees;
+  const sees = role === 'admin' && !entity.personal ? 'all' : entity.workerSees;
   const where = (condition: SQL, seq = sql`r.seq`, join = sql``) =>
     sql`select r.*, ${seq} as visible_seq from ${tableOf(entity)} r ${join}
         where r.company_id = ${companyId} and ${condition}`;

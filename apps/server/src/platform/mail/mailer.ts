@@ -1,8 +1,8 @@
 import type { Database } from '@trades/sync/server';
+import { systemNetwork as network } from '../dial';
 import type { Secrets } from '../secrets';
 import type { Settings } from '../settings';
 import { findMailServer, mailServers } from './company-server';
-import { systemNetwork as network } from './dial';
 import { type Mail, type MailResult, sendMail } from './smtp';
 
 const NOT_SET_UP: MailResult = { status: 'permanent', cause: 'notSetUp', answer: '' };

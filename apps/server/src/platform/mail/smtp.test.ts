@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import tls from 'node:tls';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startSmtpListener } from '../../../../../tests/support/smtp';
-import { systemNetwork } from './dial';
+import { systemNetwork } from '../dial';
 import { sendMail } from './smtp';
 
 const network = { ...systemNetwork, resolve: async () => ['127.0.0.1'] };

@@ -1,7 +1,7 @@
 import type { MailFailureCause, SmtpSettings } from '@trades/domain/company/api';
 import { cleanText } from '@trades/kernel';
 import { createTransport } from 'nodemailer';
-import { dial, type Network } from './dial';
+import { dial, type Network } from '../dial';
 
 const GREETING_TIMEOUT_MS = 15_000;
 const SILENCE_TIMEOUT_MS = 60_000;

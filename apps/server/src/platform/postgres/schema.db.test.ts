@@ -8,6 +8,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { openTestDatabase } from '../../../../../tests/support/postgres';
 import * as accountTables from '../../features/accounts/tables';
 import { mediaFiles } from '../../features/media/stored';
+import { subscriptions } from '../../features/notifications/subscriptions';
 import { invitationTokens } from '../../features/team/invitations';
 import { counters } from '../counters';
 import { mailServers } from '../mail/company-server';
@@ -57,9 +58,14 @@ test.each(model.entities)('the table $name has the columns and foreign keys that
   expect(rows.map(({ text }) => text).sort()).toEqual(keys.sort());
 });
 
-const serverTables = [...Object.values(accountTables), invitationTokens, counters, mailServers, mediaFiles].map(
-  getTableConfig,
-);
+const serverTables = [
+  ...Object.values(accountTables),
+  invitationTokens,
+  subscriptions,
+  counters,
+  mailServers,
+  mediaFiles,
+].map(getTableConfig);
 
 test.each(serverTables)('the table $name has the columns that Drizzle expects', async ({ name, columns }) => {
   const declared = columns.map((column) => describeColumn(column.name, column.getSQLType(), column.notNull));
