@@ -1,5 +1,5 @@
 import { ABSENCE_TYPES, type Absence, absence, checkNoOverlap, isSoundRange } from '@trades/domain/absences/absence';
-import { isAdmin } from '@trades/kernel';
+import { isAdmin, refuse } from '@trades/kernel';
 import { Button, Columns, Notice, Stack } from '@trades/ui';
 import type * as z from 'zod';
 import {
@@ -47,7 +47,7 @@ export function AbsenceForm({ row, userId, fix, onClose }: AbsenceFormProps) {
   const names = useUserNames();
   const recordsOf = useLeaveRecords();
   const costOf = useCost();
-  const { create, withdraw } = useAbsenceActions();
+  const { create, decide, withdraw } = useAbsenceActions();
   const asAbsence = (values: Wish): Absence => ({ ...absence.initial, id: '', ...row, ...values, ...rangeOf(values) });
 
   const form = useForm({
@@ -56,6 +56,8 @@ export function AbsenceForm({ row, userId, fix, onClose }: AbsenceFormProps) {
     draft: `absence/${row?.id ?? `new/${userId ?? 'anyone'}`}`,
     fix,
     async onSubmit(values, changed) {
+      const isUnchanged = Object.keys(changed).length === 0;
+      if (row?.status === 'rejected' && !forOffice && isUnchanged) refuse('absences.unchanged');
       const wanted = asAbsence(values);
       checkNoOverlap(wanted, recordsOf?.(wanted.userId).absences ?? []);
       await (row ? device.patch(absence, row.id, { ...changed, ...rangeOf(values) }) : create(wanted));
@@ -84,7 +86,14 @@ export function AbsenceForm({ row, userId, fix, onClose }: AbsenceFormProps) {
       }
       onClose={onClose}
     >
-      {row?.status === 'rejected' && <Notice tone="problem" title={t('rejected')} text={row.rejectionReason} />}
+      {row?.status === 'rejected' && (
+        <Notice
+          tone="problem"
+          title={t('rejected')}
+          text={row.rejectionReason}
+          action={forOffice && <Button label={t('approve')} onPress={() => decide(row, 'approved')} />}
+        />
+      )}
       {!userId && <FormSelect form={form} name="userId" label={t('person')} options={people} />}
       <FormChips
         form={form}

@@ -88,7 +88,16 @@ function LineTable({ lines, words, onOpen }: LinesProps) {
       rows={lines}
       onOpen={({ entry }) => entry && onOpen(entry.id)}
       columns={[
-        { key: 'day', title: words.day, width: 108, cell: ({ cells }) => cells.day },
+        {
+          key: 'day',
+          title: words.day,
+          width: 112,
+          cell: ({ cells, day }) => (
+            <Text color={day?.isWorkday ? 'text' : 'secondary'} strong={day?.isWorkday}>
+              {cells.day}
+            </Text>
+          ),
+        },
         figure('start', words.start, 60),
         figure('end', words.end, 60),
         figure('break', words.break, 56, 720),
@@ -98,11 +107,11 @@ function LineTable({ lines, words, onOpen }: LinesProps) {
           key: 'status',
           title: words.status,
           width: 140,
-          hideBelow: 900,
+          hideBelow: 660,
           cell: ({ entry }) => entry && <EntryStatus entry={entry} />,
         },
         figure('credited', words.minutes.credited, 80, 1000),
-        figure('target', words.minutes.target, 60, 720),
+        figure('target', words.minutes.target, 60, 860),
         figure('difference', words.minutes.difference, 84),
       ]}
     />

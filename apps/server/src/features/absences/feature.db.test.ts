@@ -54,10 +54,13 @@ test('neither a colleague nor another company receives or changes anything of a 
   expect(await worker.rows(absence)).toMatchObject([{ note: 'Bandscheibe', status: 'requested', halfLastDay: false }]);
 });
 
-test('a decision covers only what was seen, and an approval locks the worker out', async () => {
+test('a withdrawal can be undone, a decision covers only what was seen, and an approval locks the worker out', async () => {
   const worker = await addWorker(server, admin);
   const current = async () => (await worker.rows(absence))[0];
   const id = await worker.create(absence, { ...WEEK, userId: worker.userId });
+  await worker.run(withdrawAbsence, { id });
+  expect(await current()).toBeUndefined();
+  await worker.push([{ kind: 'create', entity: absence.name, rowId: id, values: { ...WEEK, userId: worker.userId } }]);
   const seen = await current();
   await expect(worker.run(decideAbsence, { ...seen, status: 'approved' })).rejects.toThrow('access.denied');
   await expect(worker.patch(absence, id, { certified: true })).rejects.toThrow('access.denied');

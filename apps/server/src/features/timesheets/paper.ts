@@ -49,25 +49,33 @@ const figureGrid = (pen: Pen, figures: ReturnType<Wording['figures']>): Strip =>
   },
 });
 
+const continuedUnder = (title: Strip[], strips: Strip[]): Strip[] =>
+  strips.map((strip) => {
+    const broken = strip.atBreak?.();
+    return broken ? { ...strip, atBreak: () => ({ ...broken, head: [...title, ...broken.head] }) } : strip;
+  });
+
 /** Each person begins a page, so that the sheets can be handed out. */
-export function sheetsPaper({ firm, month, language, sheets, wording, title }: WordedSheets): Paper {
+export function sheetsPaper({ firm, month, language, sheets, wording }: WordedSheets): Paper {
   const { words, formats } = wording;
-  const heading = `${title} ${formats.month(month)}`;
+  const heading = `${words.timesheet} ${formats.month(month)}`;
   return {
     ...plainLetterhead(firm),
     language,
     heading,
     content: (pen) =>
-      sheets.flatMap(({ person, sheet }, index) => [
-        ...(index === 0 ? [] : [PAGE_BREAK]),
-        // Later pages have the heading in their running head.
-        ...paragraph(pen, present(index === 0 && heading, oneLine(person.name)).join(' · '), STYLES.title, 0),
-        space(6),
-        figureGrid(pen, wording.figures(sheet)),
-        ...paragraph(pen, sheet.isOver ? '' : words.unfinished, STYLES.small, 0),
-        space(8),
-        ...table(pen, daysOf(sheet, wording)),
-        signatureLines(pen, [words.employeeSigns, words.employerSigns], mm(13)),
-      ]),
+      sheets.flatMap(({ person, sheet }, index) => {
+        const title = (text: string) => paragraph(pen, oneLine(text), STYLES.title, 0);
+        return [
+          // Later pages have the heading in their running head.
+          ...(index === 0 ? title(`${heading} · ${person.name}`) : [PAGE_BREAK, ...title(person.name)]),
+          space(6),
+          figureGrid(pen, wording.figures(sheet)),
+          ...paragraph(pen, sheet.isOver ? '' : words.unfinished, STYLES.small, 0),
+          space(8),
+          ...continuedUnder([...title(person.name), space(6)], table(pen, daysOf(sheet, wording))),
+          signatureLines(pen, [words.employeeSigns, words.employerSigns], mm(13)),
+        ];
+      }),
   };
 }

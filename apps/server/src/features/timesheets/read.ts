@@ -73,5 +73,5 @@ export async function readWordedSheets(
   const wording = wordingOf(place, createFormats(place), (id) => names.get(id));
   const title = userId ? wording.words.timesheet : wording.words.timesheets;
   const person = [...(names.get(userId ?? '') ?? '')].slice(0, FILE_NAME_PERSON_MAX).join('');
-  return { firm, month, language, sheets, wording, title, fileName: present(title, month, person).join(' ') };
+  return { firm, month, language, sheets, wording, fileName: present(title, month, person).join(' ') };
 }
