@@ -1,4 +1,3 @@
-import { present } from '@trades/domain/invoicing/print/voice';
 import type { Timesheet } from '@trades/domain/timesheets/timesheet';
 import type { Wording } from '@trades/domain/timesheets/wording';
 import { PAGE_BREAK, paragraph, type Strip, space } from '../../platform/pdf/flow';
@@ -13,7 +12,7 @@ import type { WordedSheets } from './read';
 const FIGURES_PER_ROW = 5;
 const FIGURE_HEIGHT = lineHeight(STYLES.small) + lineHeight(STYLES.title) + 4;
 
-const daysOf = (sheet: Timesheet, { words, lines, cells }: Wording): Table => ({
+const daysOf = (sheet: Timesheet, { words, formats, lines, cells }: Wording): Table => ({
   dense: true,
   columns: [
     { key: 'day', label: words.day, align: 'left' },
@@ -32,7 +31,8 @@ const daysOf = (sheet: Timesheet, { words, lines, cells }: Wording): Table => ({
   ],
   rows: lines(sheet).map((line) => {
     const { activity, ...rest } = cells(line);
-    return { cells: { ...rest, description: oneLine(activity) }, details: line.remarks };
+    // Every line has its date, since a page may break within a day.
+    return { cells: { ...rest, day: formats.day(line.date), description: oneLine(activity) }, details: line.remarks };
   }),
   sums: [],
 });
