@@ -9,6 +9,14 @@ import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { sync, test, workShift } from './firm';
 
+async function loseHistory({ db, world }, keptSeq, tables = []) {
+  const ours = sql`company_id = ${world.companyId}`;
+  for (const table of [...tables, 'sync_receipts', 'sync_commits']) {
+    await db.execute(sql`delete from ${sql.identifier(table)} where ${ours} and seq > ${keptSeq}`);
+  }
+  await db.execute(sql`update sync_counters set seq = ${keptSeq} where ${ours}`);
+}
+
 test('a newer app opens an older database with its outbox, and fetches the field that it lacked', async (firm) => {
   const { world, office, worker, projectId, taskId } = firm;
   const { description: _added, ...fields } = project.fields;
@@ -27,7 +35,7 @@ test('a newer app opens an older database with its outbox, and fetches the field
 });
 
 test('a device brings back the work and files that a server has lost, even once its seq has caught up', async (firm) => {
-  const { db, world, office, worker, projectId } = firm;
+  const { world, office, worker, projectId } = firm;
   const { seq } = await worker.row(project, projectId);
   const entryId = await workShift(world, worker, projectId);
   const file = 'ab'.repeat(32);
@@ -37,11 +45,7 @@ test('a device brings back the work and files that a server has lost, even once 
   await worker.markUpload(dueUploads(worker.getState())[0], { state: 'sent' });
   expect(worker.getState().uploads).toEqual([]);
 
-  const ours = sql`company_id = ${world.companyId}`;
-  for (const table of ['time_entries', 'photos', 'sync_receipts', 'sync_commits']) {
-    await db.execute(sql`delete from ${sql.identifier(table)} where ${ours} and seq > ${seq}`);
-  }
-  await db.execute(sql`update sync_counters set seq = ${seq} where ${ours}`);
+  await loseHistory(firm, seq, ['time_entries', 'photos']);
   await office.patch(project, projectId, { title: 'After the restore' });
   await sync(office, worker, office);
 
@@ -49,4 +53,24 @@ test('a device brings back the work and files that a server has lost, even once 
   expect(await worker.row(project, projectId)).toMatchObject({ title: 'After the restore' });
   expect(worker.getState().outbox).toEqual([]);
   expect(dueUploads(worker.getState())).toMatchObject([{ hash: file, state: 'waiting' }]);
+});
+
+test('a device that hears of a restore late does not put its older edits over newer ones', async (firm) => {
+  const { db, world, office, projectId } = firm;
+  const laptop = await world.addPhone(office.userId);
+  const { seq } = await laptop.row(project, projectId);
+  for (const title of ['Lost once', 'Lost twice']) {
+    await laptop.patch(project, projectId, { title });
+    await laptop.sync();
+  }
+  await laptop.patch(project, projectId, { description: 'Waiting', siteAddress: 'Am Hang 3' });
+
+  await loseHistory(firm, seq);
+  await db.execute(sql`update projects set title = 'Kitchen', edits = '{}', seq = ${seq} where id = ${projectId}`);
+  world.pass(60);
+  const newer = { title: 'Kitchen and hall', description: 'Eight sockets' };
+  await office.patch(project, projectId, newer);
+  await sync(office, laptop);
+
+  expect(await laptop.row(project, projectId)).toMatchObject({ ...newer, siteAddress: 'Am Hang 3' });
 });

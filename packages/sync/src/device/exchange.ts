@@ -52,6 +52,11 @@ async function ask<Schema extends z.ZodType<object>>(answering: Promise<Answer>,
   return FAILURES[answer.status] ?? NAMED_FAILURES[reason] ?? 'trouble';
 }
 
+/** A restored server gives out the lost `seq`s again, so a patch would seem to have seen edits that came after it. */
+function havingSeenNothing(item: OutboxItem): OutboxItem {
+  return item.operation.kind === 'patch' ? { ...item, operation: { ...item.operation, seenSeq: 0 } } : item;
+}
+
 /** One round of sync: empties the outbox, then pulls until nothing is left. Throws only if the store does. */
 export class Exchange {
   constructor(
@@ -161,8 +166,9 @@ export class Exchange {
     return this.replica.step(async () => {
       const journal = await this.store.select(outbox, { where: { state: 'sent' } });
       const files = await this.store.select(upload, { where: { state: { in: SETTLED_UPLOADS } } });
+      const replayed = journal.map((item): OutboxItem => ({ ...item, state: 'replay', attempts: 0 }));
       return {
-        items: journal.map((item) => ({ ...item, state: 'replay', attempts: 0 })),
+        items: [...replayed, ...this.pending()].map(havingSeenNothing),
         uploads: files.map((file) => ({ ...file, state: 'waiting', attempts: 0 })),
         progress: { cursor: null, head: null },
       };
