@@ -3,6 +3,7 @@ create table invitations (
   email text not null,
   name text not null,
   role text not null,
+  inviter_id uuid not null,
   expires_at timestamptz not null
 );
 create index on invitations (email);

@@ -9,6 +9,7 @@ export const invitation = entity('invitations', {
     /** Suggested to the person when they accept. */
     name: field.text(80),
     role: field.oneOf(...ROLES),
+    inviterId: field.id(),
     expiresAt: field.instant(),
   },
   workerSees: 'none',

@@ -1,5 +1,6 @@
 import { changePassword, resetPassword } from '@trades/domain/accounts/api';
-import { refuse } from '@trades/kernel';
+import { user } from '@trades/domain/team/user';
+import { isAdmin, refuse } from '@trades/kernel';
 import type { Database } from '@trades/sync/server';
 import { and, eq, lt, ne } from 'drizzle-orm';
 import type { Services } from '../../platform/feature';
@@ -10,13 +11,15 @@ import { RESET_TOKEN } from './reset-link';
 import { credentials, sessions } from './tables';
 
 export function passwordRoutes({ serve, limit }: Http, services: Services): void {
-  const { db, secrets } = services;
+  const { db, secrets, sync } = services;
   const countChange = limit({ max: 10, windowMinutes: 15 });
 
   serve(resetPassword, async (call) => {
-    const { email, madeAtMs } = (await secrets.verify(RESET_TOKEN, call.body.token)) ?? refuse('link.invalid');
+    const { email, madeAtMs, adminId } = (await secrets.verify(RESET_TOKEN, call.body.token)) ?? refuse('link.invalid');
     const account = (await findAccount(db, email)) ?? refuse('link.invalid');
     if (!account.active) refuse('account.deactivated');
+    const maker = adminId && (await sync.read(account.companyId).get(user, adminId));
+    if (maker && !(maker.active && isAdmin(maker))) refuse('link.invalid');
     await replacePassword(db, email, call.body.password, { linkMadeAtMs: madeAtMs });
     return answerWithSession(services, call, account);
   });

@@ -115,6 +115,19 @@ test('an admin’s reset link lets a member back in without mail', async () => {
   });
 });
 
+test.each([{ role: 'worker' }, { active: false }])('an admin’s links end with their office: %o', async (change) => {
+  const owner = await setUpFirm(server);
+  const leaver = await addWorker(server, owner, { role: 'admin' });
+  const [theirs, owners] = [await inviteTo(leaver), await inviteTo(owner)];
+  const token = tokenIn((await leaver.call(makeResetLink, { userId: owner.userId })).link);
+  await owner.run(changeMember, { id: leaver.userId, ...change });
+
+  await expect.soft(accept(theirs)).rejects.toThrow('link.invalid');
+  await expect(server.call(resetPassword, { token, password: 'a new password' })).rejects.toThrow('link.invalid');
+  await accept(owners);
+  await accept(await owner.call(renewInvitation, { id: theirs.id }));
+});
+
 test('a change of role holds from the next request, with the same token', async () => {
   const admin = await setUpFirm(server);
   const worker = await addWorker(server, admin);

@@ -53,7 +53,7 @@ export const teamFeature: Feature = (services) => ({
 
     serve(makeResetLink, async ({ body, caller }) => {
       const { email, active } = await sync.read(caller.companyId).get(user, body.userId);
-      return active && email ? resetLink(services, email) : refuse('team.memberInactive');
+      return active && email ? resetLink(services, email, caller.userId) : refuse('team.memberInactive');
     });
   },
 });

@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { company } from '@trades/domain/company/company';
 import { type Invitation, type InvitationOffer, invitation } from '@trades/domain/team/invitation';
 import { user } from '@trades/domain/team/user';
-import { type Reader, refuse } from '@trades/kernel';
+import { type Actor, type Reader, refuse } from '@trades/kernel';
 import { type Commit, type Database, query } from '@trades/sync/server';
 import { and, eq, sql } from 'drizzle-orm';
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
@@ -35,12 +35,16 @@ async function dropTokens(db: Database, companyId: string, invitationId: string)
 }
 
 /** An address has one invitation per company: inviting it again ends the earlier links. */
-export async function openInvitation({ tx, db, now }: Commit, companyId: string, { email, name, role }: Invitee) {
+export async function openInvitation(
+  { tx, db, now }: Commit,
+  { companyId, userId: inviterId }: Actor,
+  { email, name, role }: Invitee,
+) {
   // Accounts in other companies are not looked at, or an admin could find out who has one.
   if ((await tx.list(user, { email })).length > 0) refuse('team.alreadyMember', { fields: ['email'] });
   const expiresAt = new Date(Date.parse(now) + INVITATION_LIFETIME_DAYS * 24 * 60 * 60_000).toISOString();
   const [earlier] = await tx.list(invitation, { email });
-  const row = { id: earlier?.id ?? newId(), email, name: name ?? '', role, expiresAt };
+  const row = { id: earlier?.id ?? newId(), email, name: name ?? '', role, inviterId, expiresAt };
   await (earlier ? tx.update(invitation, row.id, row) : tx.insert(invitation, row));
   await dropTokens(db, companyId, row.id);
   return { ...row, token: await addToken(db, companyId, row.id) };

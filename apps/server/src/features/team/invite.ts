@@ -10,10 +10,11 @@ import { invitationMail } from './mail-texts';
 /** The mail is sent while the admin waits, so that they know whether to hand the link over themselves. */
 export async function sendInvitation(
   { sync, mail, settings }: Services,
-  { companyId, name: inviter }: SignedIn,
+  caller: SignedIn,
   invitee: Invitee,
 ): Promise<ResponseOf<typeof invite>> {
-  const { id, token, expiresAt } = await sync.write(companyId, (commit) => openInvitation(commit, companyId, invitee));
+  const { companyId, name: inviter } = caller;
+  const { id, token, expiresAt } = await sync.write(companyId, (commit) => openInvitation(commit, caller, invitee));
   const link = secretLink(settings, '/join', token);
   const firm = await sync.read(companyId).get(company, companyId);
   const letter = { fromName: firm.name, to: invitee.email, ...invitationMail(inviter, firm.name, link)[firm.language] };
