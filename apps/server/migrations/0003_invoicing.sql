@@ -104,3 +104,10 @@ create trigger append_only before update or delete on settlements for each row e
 -- Documents cannot be truncated without their lines.
 create trigger keep_all before truncate on document_lines execute function refuse_change();
 create trigger keep_all before truncate on settlements execute function refuse_change();
+
+-- The kinds of document whose next number an admin has not confirmed since the server lost history.
+create table unconfirmed_numbers (
+  company_id uuid not null,
+  kind text not null,
+  primary key (company_id, kind)
+);

@@ -60,7 +60,12 @@ export const nextNumber = z.object({
 });
 
 const nextNumbers = z.object({
-  numbers: z.array(nextNumber.extend({ number: z.string().describe('As it will be printed') })),
+  numbers: z.array(
+    nextNumber.extend({
+      number: z.string().describe('As it will be printed'),
+      unconfirmed: z.boolean().describe('The server has lost history, and issues none of this kind until it is set'),
+    }),
+  ),
 });
 
 export const readNextNumbers = endpoint({

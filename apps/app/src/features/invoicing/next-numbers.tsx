@@ -25,9 +25,12 @@ export function NextNumbers() {
     retry: false,
     gcTime: 0,
   });
+  const stopped = data?.numbers.some(({ unconfirmed }) => unconfirmed);
+  const verb = ({ unconfirmed }: Next) => t(unconfirmed ? 'confirmNumber' : 'change');
 
   return (
-    <Section title={t('nextNumbers')} hint={t('nextNumbersHint')} flush={!error}>
+    <Section title={t('nextNumbers')} hint={t('nextNumbersHint')} flush={!error && !stopped}>
+      {stopped && <Notice tone="problem" text={t('numbersUnconfirmed')} />}
       {error ? (
         <Notice
           tone="waiting"
@@ -43,8 +46,8 @@ export function NextNumbers() {
             subtitle={next.number}
             after={
               <Button
-                label={t('change')}
-                aria-label={`${t('change')}: ${t(`next.${next.kind}`)}`}
+                label={verb(next)}
+                aria-label={`${verb(next)}: ${t(`next.${next.kind}`)}`}
                 onPress={() => setChanging(next)}
               />
             }

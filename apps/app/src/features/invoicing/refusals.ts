@@ -20,6 +20,8 @@ export const refusals = defineTexts({
     'line.rateWithoutVat': 'With this tax category the rate must be 0 %.',
     'number.belowIssued': 'The next number must be {{nextMin}} or higher, above those already issued.',
     'number.taken': '{{number}} is already in use. Change the prefix or the next number.',
+    'number.unconfirmed':
+      'The server was restored from a backup. Confirm the next number under Company, Documents, then issue this again.',
     'quote.alreadyDecided': 'This quote has already been accepted or declined.',
     'quote.alreadyInvoiced': 'There is already an invoice for this quote.',
     'quote.notAccepted': 'Mark the quote as accepted first.',
@@ -49,6 +51,8 @@ export const refusals = defineTexts({
     'line.rateWithoutVat': 'Bei dieser Steuerkategorie muss der Steuersatz 0 % sein.',
     'number.belowIssued': 'Die nächste Nummer muss über den schon vergebenen liegen, also mindestens {{nextMin}} sein.',
     'number.taken': '{{number}} ist bereits vergeben. Ändern Sie das Präfix oder die nächste Nummer.',
+    'number.unconfirmed':
+      'Der Server wurde aus einer Sicherung wiederhergestellt. Bestätigen Sie unter Betrieb, Belege die nächste Nummer und stellen Sie den Beleg dann erneut aus.',
     'quote.alreadyDecided': 'Dieses Angebot wurde bereits angenommen oder abgelehnt.',
     'quote.alreadyInvoiced': 'Zu diesem Angebot gibt es bereits eine Rechnung.',
     'quote.notAccepted': 'Markieren Sie das Angebot zuerst als angenommen.',

@@ -64,6 +64,9 @@ export const texts = defineTexts({
     recipient: 'Recipient',
     nextNumbers: 'Next numbers',
     nextNumbersHint: 'Change them to carry on from another program. Each year starts at 1.',
+    numbersUnconfirmed:
+      'The server was restored from a backup, so issuing has stopped. Look up the last numbers that went out, and confirm the next ones. Check the team list too.',
+    confirmNumber: 'Confirm',
     'next.quote': 'Next quote',
     'next.invoice': 'Next invoice',
     serial: 'Running number in {{year}}',
@@ -134,6 +137,9 @@ export const texts = defineTexts({
     recipient: 'Empfänger',
     nextNumbers: 'Nächste Nummern',
     nextNumbersHint: 'Ändern Sie sie, um an ein anderes Programm anzuschließen. Jedes Jahr beginnt bei 1.',
+    numbersUnconfirmed:
+      'Der Server wurde aus einer Sicherung wiederhergestellt und stellt vorerst nichts aus. Sehen Sie nach, welche Nummern zuletzt hinausgingen, und bestätigen Sie die nächsten. Prüfen Sie auch die Teamliste.',
+    confirmNumber: 'Bestätigen',
     'next.quote': 'Nächstes Angebot',
     'next.invoice': 'Nächste Rechnung',
     serial: 'Laufende Nummer {{year}}',

@@ -128,6 +128,28 @@ test('a replay after a restore neither numbers nor mails', async () => {
   expect([await nextInvoice(office), smtp.sentTo(office.inbox)]).toEqual([1, []]);
 });
 
+test('once an admin’s device reports lost history, each kind waits for its next number to be confirmed', async () => {
+  const [office, otherFirm] = [await openOffice(), await openOffice()];
+  const lost = { head: `900.${randomUUID()}` };
+  await expect((await addWorker(server, office)).pull(lost)).rejects.toThrow('sync.historyLost');
+  expect((await office.issue()).number).toBe('RE-2025-0001');
+
+  for (const [next, report] of [
+    [5, () => office.pull(lost)],
+    [6, () => office.push([], lost)],
+  ]) {
+    await expect(report()).rejects.toThrow('sync.historyLost');
+    await expect(office.issue()).rejects.toThrow('number.unconfirmed');
+    expect((await setNext(office, next)).numbers).toMatchObject([
+      { kind: 'quote', unconfirmed: true },
+      { kind: 'invoice', unconfirmed: false },
+    ]);
+    expect((await office.issue()).number).toBe(`RE-2025-000${next}`);
+  }
+  await expect(office.issue(undefined, { kind: 'quote' })).rejects.toThrow('number.unconfirmed');
+  expect((await otherFirm.issue()).number).toBe('RE-2025-0001');
+});
+
 test('a new address or logo changes no issued document, and a repeat still finds it', async () => {
   const office = await openOffice();
   const draft = await office.draft([item('1', '5', { description: 'Access point MU\u0002MIMO' })], {

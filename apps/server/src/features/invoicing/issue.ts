@@ -8,6 +8,7 @@ import { afterCommand, type Commit, type ServerPart } from '@trades/sync/server'
 import { drawNumber } from '../../platform/counters';
 import type { Services } from '../../platform/feature';
 import { queueDelivery } from '../deliveries/queue';
+import { unconfirmedKinds } from './numbers';
 import { documentPaper } from './paper';
 
 /** Numbers, freezes and renders a document that `issueDocument` has locked. A refusal gives the number back. */
@@ -19,6 +20,7 @@ export async function finishIssuing(
 ): Promise<void> {
   const draft = await readDraft(tx, companyId, id);
   const { kind } = draft.document;
+  if ((await unconfirmedKinds(db, companyId)).includes(kind)) refuse('number.unconfirmed');
   const issueDate = dateIn(now, draft.company.timeZone);
   const serial = await drawNumber(db, companyId, kind, yearOf(issueDate));
   const number = documentNumber(draft.company, kind, yearOf(issueDate), serial);

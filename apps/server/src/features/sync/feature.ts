@@ -1,7 +1,10 @@
+import { Refusal } from '@trades/kernel';
 import { pullRequest, pullResponse, pushRequest, pushResponse } from '@trades/sync/protocol';
+import type { Caller } from '@trades/sync/server';
 import type { Feature } from '../../platform/feature';
 import { refusalBody } from '../../platform/http/errors';
 import { BEARER } from '../../platform/http/routes';
+import { stopIssuing } from '../invoicing/numbers';
 import { keepInformed } from './live';
 
 const PUSH_BYTES_MAX = 4 * 1024 * 1024;
@@ -11,6 +14,11 @@ const serializerCompiler = () => (answer: unknown) => JSON.stringify(answer);
 
 export const syncFeature: Feature = (services) => ({
   routes({ app, admit, callerOf, authenticate }) {
+    const noticeRestore = (caller: Caller) => async (error: unknown) => {
+      if (error instanceof Refusal && error.reason === 'sync.historyLost') await stopIssuing(services.sync, caller);
+      throw error;
+    };
+
     app.route({
       method: 'GET',
       url: '/sync/pull',
@@ -22,7 +30,8 @@ export const syncFeature: Feature = (services) => ({
         querystring: pullRequest,
         response: { 200: pullResponse, default: refusalBody },
       },
-      handler: (request) => services.sync.pull(callerOf(request), request.query),
+      handler: (request) =>
+        services.sync.pull(callerOf(request), request.query).catch(noticeRestore(callerOf(request))),
     });
 
     app.route({
@@ -37,7 +46,7 @@ export const syncFeature: Feature = (services) => ({
         body: pushRequest,
         response: { 200: pushResponse, default: refusalBody },
       },
-      handler: (request) => services.sync.push(callerOf(request), request.body),
+      handler: (request) => services.sync.push(callerOf(request), request.body).catch(noticeRestore(callerOf(request))),
     });
 
     const summary = 'A WebSocket: send `{"token"}`, and get `{"type":"pull"}` at once and after each change';

@@ -9,6 +9,7 @@ import { openTestDatabase } from '../../../../../tests/support/postgres';
 import * as accountTables from '../../features/accounts/tables';
 import { mediaFiles } from '../../features/media/stored';
 import { subscriptions } from '../../features/notifications/subscriptions';
+import { unconfirmedNumbers } from '../../features/invoicing/numbers';
 import { invitationTokens } from '../../features/team/invitations';
 import { counters } from '../counters';
 import { mailServers } from '../mail/company-server';
@@ -63,6 +64,7 @@ const serverTables = [
   invitationTokens,
   subscriptions,
   counters,
+  unconfirmedNumbers,
   mailServers,
   mediaFiles,
 ].map(getTableConfig);
