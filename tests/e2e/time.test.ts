@@ -4,7 +4,7 @@ import { workedMinutes } from '@trades/domain/time/shift';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
-import { openPhoneAt, press } from '../support/clock';
+import { openPhoneAt, planProject, press } from '../support/clock';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
 
@@ -108,7 +108,8 @@ test('rejected hours are corrected, submitted again, and approved with their wee
 
   await press(phone, /07:00–15:00.*Approved/);
   await phone.getByText('Approved hours are locked').waitFor();
-  await phone.getByRole('dialog').getByText('07:00–16:00').waitFor();
+  await phone.getByRole('dialog').getByText('End: 16:00 → 15:00').waitFor();
+  await phone.getByText(`Changed by ${worker.name}`).waitFor();
   expect(await phone.getByRole('textbox').count()).toBe(0);
 });
 
@@ -145,15 +146,14 @@ test('an offline edit of hours that were approved meanwhile reaches the office a
 test('a clock-in that the screen has shown survives a browser that is killed at once', async () => {
   const { worker, serverHas } = await openFirm();
   const phone = await openApp(server, worker, PHONE, '/time');
-  const session = await phone.context.browser().newBrowserCDPSession();
-  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  // Chromium stores a sign-in only after many seconds or when it closes, so this one is from an earlier visit.
+  await phone.close();
+  await (await phone.launch()).goto('/time');
+  await allSent(phone.page);
   await phone.goOffline();
-  const gone = phone.context.waitForEvent('close');
   await press(phone.page, 'Clock in');
   await phone.page.getByText('Clocked in since').waitFor();
-  // The browser leads a process group of its own, so the page and its storage die with it.
-  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
-  await gone;
+  await phone.kill();
   await serverHas([]);
 
   const page = await phone.launch();
@@ -161,4 +161,55 @@ test('a clock-in that the screen has shown survives a browser that is killed at 
   await page.getByText('Clocked in since').waitFor();
   await allSent(page);
   await serverHas([{ status: 'running' }]);
+});
+
+test('a day of travel, a break and two jobs reaches the office, which sees warnings and deletions, and adds hours', async () => {
+  const { admin, worker, serverHas } = await openFirm();
+  const kitchenId = await planProject(admin, worker, 'Kitchen', '2026-03-02');
+  const roofId = await planProject(admin, worker, 'Roof', '2026-03-02');
+  const at = (time) => new Date(`2026-03-02T${time}:00+01:00`).toISOString();
+  const phone = await openPhoneAt(server, worker, at('06:00'), `/time?clockOn=${kitchenId}`);
+  const { page } = phone;
+  async function tap(time, name, shown) {
+    await page.clock.setFixedTime(at(time));
+    await press(page, name);
+    await page.getByText(shown).waitFor();
+  }
+  await phone.goOffline();
+  await tap('06:00', 'Start travel', 'Travelling since 06:00');
+  await tap('06:45', 'Start work', 'Clocked in since 06:45');
+  await tap('12:10', 'Start break', 'On a break since 12:10');
+  await page.reload();
+  await page.getByText('30 minutes of break are due, and 0 count so far').waitFor();
+  await tap('12:42', 'End break', '5:25 h after the break');
+  await tap('14:00', 'Switch to Roof', 'Clocked in since 14:00');
+  await tap('16:00', 'Start break', 'On a break since 16:00');
+  await tap('16:20', 'Clock out', 'Your break has run since 16:00');
+  await tap('16:20', 'Clock out as of 16:00', 'Not clocked in');
+  await phone.goOnline();
+  const day = [
+    { kind: 'travel', projectId: kitchenId, startedAt: at('06:00'), endedAt: at('06:45') },
+    { kind: 'work', projectId: kitchenId, startedAt: at('06:45'), endedAt: at('14:00'), breakMinutes: 32 },
+    { kind: 'work', projectId: roofId, startedAt: at('14:00'), endedAt: at('16:00'), breakStartedAt: null },
+  ];
+  await serverHas(day);
+
+  const { page: desk } = await openApp(server, admin, DESK, '/approvals?week=2026-03-02');
+  await desk.getByText('includes 0:45 h of travel').waitFor();
+  await desk.getByRole('row', { name: /Roof.*Short break/ }).waitFor();
+  await press(page, /14:00–16:00/);
+  await press(page, 'Delete');
+  await desk.getByRole('tab', { name: /Deleted/ }).click();
+  await desk.getByText(`Deleted by ${worker.name}`).click();
+  await press(desk, 'Restore');
+
+  await desk.getByRole('tab', { name: 'All' }).click();
+  await press(desk, 'Add hours');
+  for (const name of ['Everyone', /Mon,? 2 Mar/, /Tue,? 3 Mar/]) await desk.getByRole('checkbox', { name }).click();
+  await fill(desk, 'Start', '8');
+  await fill(desk, 'End', '12');
+  await desk.getByText('1 entry is left out').waitFor();
+  await press(desk, 'Save');
+  const added = { minutes: 240, enteredBy: admin.userId };
+  await serverHas([day[0], day[1], { ...added, userId: admin.userId }, day[2], added, added]);
 });

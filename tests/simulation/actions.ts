@@ -5,8 +5,11 @@ import { assignment } from '@trades/domain/planning/assignment';
 import { project } from '@trades/domain/projects/project';
 import { task } from '@trades/domain/projects/task';
 import { changeMember } from '@trades/domain/team/change-member';
+import { endBreak, startBreak } from '@trades/domain/time/breaks';
 import { clockIn, clockOut } from '@trades/domain/time/clock';
 import { approveTime } from '@trades/domain/time/decide';
+import { deleteTime, restoreTime, timeDeletion } from '@trades/domain/time/deletion';
+import { enterTime } from '@trades/domain/time/enter';
 import { timeEntry } from '@trades/domain/time/time-entry';
 
 export const MARKER_PRICE = '543.21';
@@ -19,16 +22,39 @@ const onSome = (entity, where, act) => async (turn) => {
 
 async function punchClock({ phone, random, saved }) {
   const [running] = await phone.rows(timeEntry, { userId: phone.userId, status: 'running' });
+  const projectId = random.pick(await phone.rows(project))?.id ?? null;
+  const start = { id: phone.newId(), projectId, kind: random.pick(['work', 'travel']), startedAt: phone.now() };
   if (!running) {
-    const start = { id: phone.newId(), projectId: random.pick(await phone.rows(project))?.id ?? null };
-    await phone.run(clockIn, { ...start, startedAt: phone.now() });
+    await phone.run(clockIn, start);
     saved.shifts.set(start.id, []);
     return;
   }
   const endedAt = new Date(Date.parse(running.startedAt) + (31 + random.below(600)) * 60_000).toISOString();
-  await phone.run(clockOut, { ...running, endedAt, breakMinutes: 30 });
+  const end = { ...running, endedAt, breakMinutes: 30 };
+  const switchesJob = random.below(3) === 0;
+  await (switchesJob ? phone.runBoth([clockOut, end], [clockIn, start]) : phone.run(clockOut, end));
+  if (switchesJob) saved.shifts.set(start.id, []);
   saved.shifts.get(running.id).push({ endedAt, projectId: running.projectId });
 }
+
+async function toggleBreak({ phone, random }) {
+  const [running] = await phone.rows(timeEntry, { userId: phone.userId, status: 'running' });
+  if (running?.breakStartedAt) await phone.run(endBreak, { id: running.id, breakMinutes: random.below(60) });
+  else if (running) await phone.run(startBreak, { id: running.id, breakStartedAt: phone.now() });
+}
+
+async function enterHours({ phone, random, crew, saved }) {
+  const shift = { projectId: null, startedAt: '2027-01-04T06:00:00.000Z', endedAt: '2027-01-04T12:00:00.000Z' };
+  const entries = crew
+    .slice(random.below(crew.length))
+    .map((userId) => ({ ...timeEntry.initial, ...shift, id: phone.newId(), userId }));
+  await phone.runAll(enterTime, entries);
+  for (const { id } of entries) saved.shifts.set(id, [shift]);
+}
+
+const deleteHours = onSome(timeEntry, { status: 'submitted' }, (entry, { phone }) => phone.run(deleteTime, entry));
+
+const restoreHours = onSome(timeDeletion, {}, (deleted, { phone }) => phone.run(restoreTime, deleted));
 
 const addTask = onSome(project, {}, async ({ id }, { phone, random, crew, isOffice }) => {
   const assigneeId = isOffice ? random.pick(crew) : null;
@@ -78,9 +104,10 @@ const changeRole = ({ phone, random, crew }) =>
   phone.run(changeMember, { id: crew[0], role: random.pick(['admin', 'worker', 'worker']) });
 
 export const OPENING = [addCustomer, addCustomer, addProject, addProject, addTask, addTask, addTask, draftQuote];
-export const CREW_ACTIONS = [punchClock, punchClock, punchClock, tickTask, addTask];
+export const CREW_ACTIONS = [punchClock, punchClock, punchClock, toggleBreak, tickTask, addTask];
 export const OFFICE_ACTIONS = [
   ...[addCustomer, addProject, addTask, plan, draftQuote],
   ...[editProject, editProject, editProject, moveProject, reassign, reassign, reassign],
+  ...[enterHours, deleteHours, restoreHours],
   ...[approve, approve, deleteOne, deleteOne, changeRole],
 ];

@@ -5,12 +5,13 @@ import { assignment } from '@trades/domain/planning/assignment';
 import { project } from '@trades/domain/projects/project';
 import { task } from '@trades/domain/projects/task';
 import { user } from '@trades/domain/team/user';
+import { timeDeletion } from '@trades/domain/time/deletion';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { HOURLY_RATE } from '../support/world';
 import { MARKER_PRICE } from './actions';
 
 // Only someone else's earlier decision may stand in an operation's way.
-const FAIR_REFUSALS = ['record.missing', 'time.changedMeanwhile', 'time.alreadyApproved'];
+const FAIR_REFUSALS = ['record.missing', 'time.changedMeanwhile', 'time.alreadyApproved', 'time.alreadyEnded'];
 
 function nothingWaitsOrIsRefusedUnfairly({ phones }) {
   for (const { state, refusal, operation } of phones.flatMap((phone) => phone.getState().outbox)) {
@@ -21,7 +22,7 @@ function nothingWaitsOrIsRefusedUnfairly({ phones }) {
 }
 
 async function eachShiftExistsOnce({ world, saved, phones }) {
-  const entries = await world.rows(timeEntry);
+  const entries = [...(await world.rows(timeEntry)), ...(await world.rows(timeDeletion))];
   assert.deepEqual(entries.map(({ id }) => id).sort(), [...saved.shifts.keys()].sort());
   const inSyncLists = phones.flatMap((phone) => phone.getState().outbox.map(({ operation }) => operation));
   for (const entry of entries) {
@@ -71,6 +72,7 @@ async function permittedView(world, { id: userId, role }, entity) {
     tasks: onOwnProject,
     assignments: onOwnProject,
     time_entries: (row) => row.userId === userId,
+    time_deletions: (row) => row.userId === userId,
     time_corrections: (row) => row.userId === userId,
   }[entity.name];
   const hidden = Object.entries(entity.fields).flatMap(([key, each]) => (each.adminOnly ? [[key, each.initial]] : []));

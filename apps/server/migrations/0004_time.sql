@@ -10,7 +10,9 @@ create table time_entries (
   status text not null,
   rejection_reason text not null,
   recorded_at timestamptz,
+  entered_by uuid,
   revisions jsonb not null,
+  break_started_at timestamptz,
   billed_on_line_id uuid,
   foreign key (company_id, user_id) references users initially deferred,
   foreign key (company_id, project_id) references projects initially deferred,
@@ -30,6 +32,7 @@ create table time_corrections (
   ended_at timestamptz,
   break_minutes integer not null,
   note text not null,
+  kind text not null,
   status text not null,
   foreign key (company_id, entry_id) references time_entries initially deferred,
   foreign key (company_id, user_id) references users initially deferred,
@@ -37,3 +40,24 @@ create table time_corrections (
 );
 create index on time_corrections (company_id, entry_id);
 create index on time_corrections (company_id, project_id);
+
+create table time_deletions (
+  like synced_row including all,
+  user_id uuid not null,
+  project_id uuid,
+  started_at timestamptz not null,
+  ended_at timestamptz,
+  break_minutes integer not null,
+  note text not null,
+  kind text not null,
+  status text not null,
+  rejection_reason text not null,
+  recorded_at timestamptz,
+  entered_by uuid,
+  revisions jsonb not null,
+  removed_at timestamptz not null,
+  removed_by uuid not null,
+  foreign key (company_id, user_id) references users initially deferred,
+  foreign key (company_id, project_id) references projects initially deferred
+);
+create index on time_deletions (company_id, project_id);

@@ -16,10 +16,7 @@ import { signature } from './signatures/signature';
 import { changeMember } from './team/change-member';
 import { invitation } from './team/invitation';
 import { user } from './team/user';
-import { clockIn, clockOut } from './time/clock';
-import { decideCorrection, timeCorrection } from './time/correction';
-import { approveTime, rejectTime, reopenTime } from './time/decide';
-import { timeEntry } from './time/time-entry';
+import { time } from './time/model';
 import { overtimeAdjustment } from './timesheets/adjustment';
 
 export const model: Model = {
@@ -31,8 +28,7 @@ export const model: Model = {
     project,
     task,
     assignment,
-    timeEntry,
-    timeCorrection,
+    ...time.entities,
     ...absences.entities,
     overtimeAdjustment,
     ...reports.entities,
@@ -47,12 +43,7 @@ export const model: Model = {
   ],
   commands: [
     changeMember,
-    clockIn,
-    clockOut,
-    approveTime,
-    rejectTime,
-    reopenTime,
-    decideCorrection,
+    ...time.commands,
     ...absences.commands,
     ...reports.commands,
     ...measurements.commands,

@@ -2,7 +2,7 @@ import { type Context, command, entity, field, initially, type Row, refuse } fro
 import * as z from 'zod';
 import { checkUnbilled } from './decide';
 import { checkShift } from './shift';
-import { revisionsAfter, shiftFields, timeEntry } from './time-entry';
+import { revisionsAfter, shiftDetails, shiftFields, timeEntry } from './time-entry';
 
 /** An edit that arrived after its entry was approved, kept for the office to decide on. */
 export const timeCorrection = entity('time_corrections', {
@@ -18,11 +18,9 @@ export const timeCorrection = entity('time_corrections', {
 
 export type TimeCorrection = Row<typeof timeCorrection>;
 
-const wantedShift = timeCorrection.schema.omit({ id: true, entryId: true, userId: true, status: true });
-
 export async function requestCorrection({ tx }: Context, id: string, entryId: string, edit: object): Promise<void> {
   const entry = await tx.get(timeEntry, entryId);
-  const wanted = wantedShift.parse({ ...entry, ...edit });
+  const wanted = shiftDetails.parse({ ...entry, ...edit });
   // A phone that still had the clock running knows no end.
   const endedAt = wanted.endedAt ?? entry.endedAt;
   await tx.insert(timeCorrection, { ...wanted, endedAt, id, entryId, userId: entry.userId });
@@ -41,7 +39,7 @@ export const decideCorrection = command({
 
     const entry = await tx.get(timeEntry, correction.entryId);
     checkUnbilled(entry);
-    const shift = wantedShift.parse(correction);
+    const shift = shiftDetails.parse(correction);
     await tx.update(timeEntry, entry.id, { ...shift, revisions: revisionsAfter(entry, shift, context) });
   },
 });

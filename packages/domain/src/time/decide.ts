@@ -1,20 +1,23 @@
 import { command, field, type Reader, refuse } from '@trades/kernel';
 import type * as z from 'zod';
 import { sameShift } from './shift';
-import { type TimeEntry, timeEntry } from './time-entry';
+import { givenKind, type TimeEntry, timeEntry } from './time-entry';
 
 // A decision names the hours that were on the screen, so that it never covers a later change.
-const seenEntry = timeEntry.schema.pick({
-  id: true,
-  projectId: true,
-  startedAt: true,
-  endedAt: true,
-  breakMinutes: true,
-});
+const seenEntry = timeEntry.schema
+  .pick({
+    id: true,
+    projectId: true,
+    startedAt: true,
+    endedAt: true,
+    breakMinutes: true,
+  })
+  .extend({ kind: givenKind });
 
 async function stillAsSeen(read: Reader, seen: z.infer<typeof seenEntry>): Promise<TimeEntry> {
   const entry = await read.get(timeEntry, seen.id);
-  if (!sameShift(entry, seen) || entry.projectId !== seen.projectId) refuse('time.changedMeanwhile');
+  const isSame = sameShift(entry, seen) && entry.projectId === seen.projectId && entry.kind === seen.kind;
+  if (!isSame) refuse('time.changedMeanwhile');
   return entry;
 }
 

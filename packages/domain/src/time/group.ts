@@ -1,5 +1,5 @@
-import { mondayOf } from '../calendar/dates';
-import { dateIn, weekSpan } from '../calendar/zone';
+import { addDays, mondayOf } from '../calendar/dates';
+import { dateIn, startOfDay, weekSpan } from '../calendar/zone';
 import { type Shift, totalMinutes } from './shift';
 
 /** Shifts by day, week or person, each group with its sum, in the order in which the groups first appear. */
@@ -14,14 +14,28 @@ export function groupShifts<Each extends Shift>(shifts: readonly Each[], keyOf: 
   return [...groups].map(([id, entries]) => ({ id, entries, minutes: totalMinutes(entries) }));
 }
 
-/** Keyed by Monday. Zones are slow to work with, so the week is worked out anew only when a shift lies outside the last. */
-export function groupByWeek<Each extends Shift>(shifts: readonly Each[], zone: string) {
-  let week = { monday: '', gte: '', lt: '' };
+/** Zones are slow to work with, so the period is worked out anew only when a shift lies outside the last. */
+function groupByPeriod<Each extends Shift>(
+  shifts: readonly Each[],
+  periodOf: (instant: string) => { id: string; gte: string; lt: string },
+) {
+  let period = { id: '', gte: '', lt: '' };
   return groupShifts(shifts, ({ startedAt }) => {
-    if (startedAt < week.gte || startedAt >= week.lt) {
-      const monday = mondayOf(dateIn(startedAt, zone));
-      week = { monday, ...weekSpan(monday, zone) };
-    }
-    return week.monday;
+    if (startedAt < period.gte || startedAt >= period.lt) period = periodOf(startedAt);
+    return period.id;
   });
 }
+
+/** Keyed by the date of the start. */
+export const groupByDay = <Each extends Shift>(shifts: readonly Each[], zone: string) =>
+  groupByPeriod(shifts, (instant) => {
+    const id = dateIn(instant, zone);
+    return { id, gte: startOfDay(id, zone), lt: startOfDay(addDays(id, 1), zone) };
+  });
+
+/** Keyed by Monday. */
+export const groupByWeek = <Each extends Shift>(shifts: readonly Each[], zone: string) =>
+  groupByPeriod(shifts, (instant) => {
+    const id = mondayOf(dateIn(instant, zone));
+    return { id, ...weekSpan(id, zone) };
+  });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { dateIn, instantAt } from '../calendar/zone';
-import { checkShift, workedMinutes } from './shift';
+import { checkShift, totalMinutes, travelMinutes, workedMinutes } from './shift';
 
 const shift = (startedAt, endedAt, breakMinutes = 0) => ({ startedAt, endedAt, breakMinutes });
 const berlin = (date, time) => instantAt(date, time, 'Europe/Berlin');
@@ -27,4 +27,10 @@ test('960 worked minutes are valid, and 961 or none are not', () => {
   expect(until('21:30')).not.toThrow();
   expect(until('21:31')).toThrow('time.tooLong');
   expect(until('05:30')).toThrow('time.tooShort');
+});
+
+test('sums leave out rejected hours, and name the travel among the rest', () => {
+  const hour = (kind, status) => ({ ...shift('2027-01-04T07:00:00Z', '2027-01-04T08:00:00Z'), kind, status });
+  const hours = [hour('work', 'approved'), hour('travel', 'submitted'), hour('travel', 'rejected')];
+  expect([totalMinutes(hours), travelMinutes(hours)]).toEqual([120, 60]);
 });

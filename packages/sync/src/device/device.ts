@@ -121,6 +121,12 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
     runAll: <Input extends z.ZodType<Changes>>(command: Command<Input>, inputs: readonly z.input<Input>[]) =>
       replica.step(() => planAll(inputs.map((given) => toIntent(command, given)))),
 
+    /** Like `runAll`, for two different commands. */
+    runBoth: <First extends z.ZodType<Changes>, Second extends z.ZodType<Changes>>(
+      first: [Command<First>, z.input<First>],
+      second: [Command<Second>, z.input<Second>],
+    ) => replica.step(() => planAll([toIntent(...first), toIntent(...second)])),
+
     /** Forgets a rejected operation. A waiting one cannot be taken back, since the server may have it. */
     discard: (id: string) => replica.step(() => ({ droppedIds: rejected(id) ? [id] : [] })),
 

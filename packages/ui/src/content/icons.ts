@@ -58,6 +58,7 @@ import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
@@ -122,6 +123,7 @@ export const ICONS = {
   task: ListChecks,
   team: Users,
   timesheet: CalendarClock,
+  travel: Truck,
   undo: Undo2,
   unsent: CloudUpload,
   waiting: Hourglass,

@@ -3,6 +3,8 @@ import { Button, Inline, Stack, Text, useTheme } from '@trades/ui';
 interface PeriodPickerProps {
   title: string;
   subtitle?: string;
+  /** Beside the subtitle in the office, and below it on a phone. */
+  remark?: string;
   labels: Record<'previous' | 'next' | 'present', string>;
   onStep(direction: 1 | -1): void;
   /** Given while another period than the present one is shown. */
@@ -10,7 +12,7 @@ interface PeriodPickerProps {
 }
 
 /** Steps through weeks, months or years. */
-export function PeriodPicker({ title, subtitle, labels, onStep, onPresent }: PeriodPickerProps) {
+export function PeriodPicker({ title, subtitle, remark, labels, onStep, onPresent }: PeriodPickerProps) {
   const { isOffice } = useTheme();
   const words = (
     <Stack gap={0} grow={!isOffice}>
@@ -19,7 +21,7 @@ export function PeriodPicker({ title, subtitle, labels, onStep, onPresent }: Per
       </Text>
       {subtitle ? (
         <Text variant="small" color="secondary">
-          {subtitle}
+          {remark ? [subtitle, remark].join(isOffice ? ' · ' : '\n') : subtitle}
         </Text>
       ) : null}
     </Stack>

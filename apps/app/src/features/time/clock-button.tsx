@@ -1,46 +1,36 @@
 import { workedMinutes } from '@trades/domain/time/shift';
 import type { TimeEntry } from '@trades/domain/time/time-entry';
 import { Button } from '@trades/ui';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTexts } from '../../platform/language';
 import { useDevice } from '../../platform/session/device-context';
-import { AlreadyRunningDialog, NothingWorkedDialog } from './clock-dialogs';
+import { AlreadyRunningDialog, ClockOutDialog } from './clock-dialogs';
 import { texts } from './texts';
 import { useClock } from './use-clock';
 import { useNextProject } from './use-next-project';
-
-// The second half of a double tap would land on the button's opposite, or on a dialog that has opened over it.
-const REST_MS = 600;
+import { useRest } from './use-rest';
 
 /** Clocks in or out in one tap. With `projectId`, it clocks in on that project, and out only of that project. */
 export function ClockButton({ projectId }: { projectId?: string }) {
   const t = useTexts(texts);
   const device = useDevice();
-  const { ready, running, clockIn, clockOut } = useClock();
+  const { ready, running, clockIn, clockOut, switchJob } = useClock();
   const next = useNextProject(projectId);
-  const [resting, setResting] = useState(false);
-  const [question, setQuestion] = useState<{ entryId: string; Dialog: typeof NothingWorkedDialog }>();
+  const { resting, thenRest } = useRest();
+  const [question, setQuestion] = useState<{ entryId: string; stops: boolean }>();
   const stops = running !== undefined && (!projectId || running.projectId === projectId);
-
-  useEffect(() => {
-    if (!resting) return;
-    const timer = setTimeout(() => setResting(false), REST_MS);
-    return () => clearTimeout(timer);
-  }, [resting]);
-
-  async function stop(entry: TimeEntry) {
-    const worked = workedMinutes({ ...entry, endedAt: device.now() }) > 0;
-    setQuestion(worked ? undefined : { entryId: entry.id, Dialog: NothingWorkedDialog });
-    if (worked) await clockOut(entry);
-  }
+  const asks = running !== undefined && question?.entryId === running.id && question.stops === stops;
+  const job = { projectId: next.id, kind: 'work' } as const;
+  const endsPlainly = (entry: TimeEntry) =>
+    !entry.breakStartedAt && workedMinutes({ ...entry, endedAt: device.now() }) > 0;
 
   async function press() {
-    if (stops) await stop(running);
-    else if (running) setQuestion({ entryId: running.id, Dialog: AlreadyRunningDialog });
-    else if (await clockIn(next.id)) next.forgetChoice();
-    setResting(true);
+    if (stops && endsPlainly(running)) await clockOut(running);
+    else if (running) setQuestion({ entryId: running.id, stops });
+    else if (await clockIn(job)) next.forgetChoice();
   }
 
+  const dialog = { disabled: resting, onClose: () => setQuestion(undefined) };
   return (
     <>
       <Button
@@ -48,15 +38,11 @@ export function ClockButton({ projectId }: { projectId?: string }) {
         icon={stops ? 'stop' : 'play'}
         variant="primary"
         disabled={resting || !ready || !next.ready}
-        onPress={press}
+        onPress={thenRest(press)}
       />
-      {running && question?.entryId === running.id && (
-        <question.Dialog
-          entry={running}
-          disabled={resting}
-          onClockOut={() => stop(running).then(() => setResting(true))}
-          onClose={() => setQuestion(undefined)}
-        />
+      {asks && stops && <ClockOutDialog {...dialog} entry={running} />}
+      {asks && !stops && (
+        <AlreadyRunningDialog {...dialog} entry={running} onSwitch={thenRest(() => switchJob(running, job))} />
       )}
     </>
   );

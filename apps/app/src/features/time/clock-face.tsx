@@ -1,25 +1,28 @@
-import { addDays } from '@trades/domain/calendar/dates';
-import { startOfDay } from '@trades/domain/calendar/zone';
+import { stoppedAt } from '@trades/domain/time/clock';
 import { totalMinutes, workedMinutes } from '@trades/domain/time/shift';
-import { type TimeEntry, timeEntry } from '@trades/domain/time/time-entry';
+import type { TimeEntry } from '@trades/domain/time/time-entry';
 import { Stack, Status, Text } from '@trades/ui';
-import { useRows } from '../../platform/database/hooks';
 import { useFormat, useTexts } from '../../platform/language';
-import { useActor, useCompany } from '../../platform/session/device-context';
+import { useActor } from '../../platform/session/device-context';
 import { useToday } from '../../platform/session/use-today';
+import { clockState } from './clock-state';
 import { Elapsed } from './elapsed';
 import { texts } from './texts';
+import { useEntriesNear } from './use-entries-near';
 import { useNow } from './use-now';
 
 export function RunningFace({ entry }: { entry: TimeEntry }) {
   const t = useTexts(texts);
   const format = useFormat();
-  const minutes = useNow((now) => Math.max(0, workedMinutes({ ...entry, endedAt: now })));
+  const minutes = useNow((now) => Math.max(0, workedMinutes(stoppedAt(entry, now))));
+  const { name, since, ...look } = clockState(entry);
+  const worked = format.duration(minutes);
   return (
     <Stack gap={1}>
-      <Status tone="done" icon="clock" label={t('since', { time: format.time(entry.startedAt) })} />
-      <Elapsed since={entry.startedAt} variant="display" />
-      {entry.breakMinutes > 0 && <Text color="secondary">{t('afterBreak', { worked: format.duration(minutes) })}</Text>}
+      <Status {...look} label={t(`${name}Since`, { time: format.time(since) })} />
+      <Elapsed since={since} variant="display" />
+      {name === 'onBreak' && <Text color="secondary">{t('beforeBreak', { worked })}</Text>}
+      {name !== 'onBreak' && entry.breakMinutes > 0 && <Text color="secondary">{t('afterBreak', { worked })}</Text>}
     </Stack>
   );
 }
@@ -27,10 +30,7 @@ export function RunningFace({ entry }: { entry: TimeEntry }) {
 export function IdleFace() {
   const t = useTexts(texts);
   const format = useFormat();
-  const { timeZone } = useCompany();
-  const today = useToday();
-  const startedAt = { gte: startOfDay(today, timeZone), lt: startOfDay(addDays(today, 1), timeZone) };
-  const entries = useRows(timeEntry, { where: { userId: useActor().userId, startedAt } });
+  const entries = useEntriesNear(useToday(), [0, 0], useActor().userId);
   return (
     <Stack gap={1}>
       <Status tone="neutral" icon="clock" label={t('notClockedIn')} />

@@ -4,28 +4,18 @@ import { type TimeEntry, timeEntry } from '@trades/domain/time/time-entry';
 import { fromWallTimes, toWallTimes } from '@trades/domain/time/wall-times';
 import { field, refuse } from '@trades/kernel';
 import { Columns, Facts, Notice, useTheme, useToast } from '@trades/ui';
-import { type ReactNode, useState } from 'react';
-import {
-  type Fix,
-  FormDate,
-  FormDialog,
-  FormInteger,
-  FormSelect,
-  FormText,
-  FormTime,
-  timeOfDay,
-  useForm,
-} from '../../platform/forms';
+import type { ReactNode } from 'react';
+import { type Fix, FormDate, FormDialog, FormTime, timeOfDay, useForm } from '../../platform/forms';
 import { useFormat, useTexts } from '../../platform/language';
 import { useActor, useCompany, useDevice } from '../../platform/session/device-context';
-import { BreakChips, isUsualBreak } from './break-chips';
+import { BreakField, JobFields, typedJob } from './shift-fields';
 import { texts } from './texts';
-import { useProjectChoices } from './use-project-choices';
+import { WarningsOfEntry } from './warnings/warning-notices';
 
 const typedShift = timeEntry.schema
   .pick({ breakMinutes: true })
   .extend({ date: field.date().schema, start: timeOfDay, end: timeOfDay.nullable() });
-const typedEntry = typedShift.extend(timeEntry.schema.pick({ projectId: true, note: true }).shape);
+const typedEntry = typedShift.extend(typedJob.shape);
 
 interface EntryFormProps {
   title: string;
@@ -46,13 +36,13 @@ export function EntryForm({ title, entry, suggested, fix, onClose, children }: E
   const { isOffice } = useTheme();
   const { userId } = useActor();
   const { timeZone } = useCompany();
-  const { projectId, breakMinutes, note, status } = entry ?? timeEntry.initial;
+  const { kind, projectId, breakMinutes, note, status } = entry ?? timeEntry.initial;
   const times = entry ? toWallTimes(entry, timeZone) : { date: null, start: null, end: null };
   const runs = entry?.status === 'running' && !isForgotten(entry, device.now());
 
   const form = useForm({
     schema: typedEntry,
-    values: { ...times, projectId, breakMinutes, note, ...suggested },
+    values: { ...times, kind, projectId, breakMinutes, note, ...suggested },
     draft: `time/${entry?.id ?? 'new'}`,
     fix,
     async onSubmit({ date, start, end, ...details }, changed) {
@@ -67,27 +57,17 @@ export function EntryForm({ title, entry, suggested, fix, onClose, children }: E
     },
   });
 
-  const choices = useProjectChoices(form.watch('projectId'));
-  const typedBreak = form.watch('breakMinutes');
-  const [otherBreak, setOtherBreak] = useState(false);
-  // Once shown, the field stays while its digits pass through a usual length.
-  if (!otherBreak && !isUsualBreak(typedBreak)) setOtherBreak(true);
   const typed = typedShift.safeParse({
     date: form.watch('date'),
     start: form.watch('start'),
     end: form.watch('end'),
-    breakMinutes: typedBreak,
+    breakMinutes: form.watch('breakMinutes'),
   }).data;
   const shift = typed && { ...typed, ...fromWallTimes(typed, timeZone, entry) };
   const minutes = shift ? workedMinutes(shift) : 0;
   const overnight = shift?.endedAt && dateIn(shift.endedAt, timeZone) !== shift.date;
   const endHint = runs ? t('stillRunning') : undefined;
   const asksForEnd = entry?.endedAt === null && !runs;
-
-  function chooseBreak(choice: number | 'other') {
-    if (choice !== 'other') form.set('breakMinutes', choice);
-    setOtherBreak(choice === 'other');
-  }
 
   return (
     <FormDialog
@@ -97,7 +77,15 @@ export function EntryForm({ title, entry, suggested, fix, onClose, children }: E
       onClose={onClose}
     >
       {entry?.status === 'rejected' && <Notice tone="problem" title={t('rejected')} text={entry.rejectionReason} />}
-      {asksForEnd && <Notice tone="waiting" text={t('whenEnded')} />}
+      {asksForEnd && (
+        <Notice
+          tone="waiting"
+          text={
+            entry.breakStartedAt ? t('whenEndedOnBreak', { time: format.time(entry.breakStartedAt) }) : t('whenEnded')
+          }
+        />
+      )}
+      {entry && <WarningsOfEntry entry={entry} />}
       <FormDate form={form} name="date" label={t('date')} />
       <Columns>
         <FormTime form={form} name="start" label={t('start')} autoFocus={isOffice && !asksForEnd} />
@@ -109,14 +97,12 @@ export function EntryForm({ title, entry, suggested, fix, onClose, children }: E
           autoFocus={asksForEnd}
         />
       </Columns>
-      <BreakChips value={otherBreak ? 'other' : typedBreak} onChange={chooseBreak} />
-      {otherBreak && <FormInteger form={form} name="breakMinutes" label={t('breakLength')} />}
+      <BreakField form={form} />
       <Facts
         figures
         facts={[{ label: t('worked'), value: minutes > 0 ? format.duration(minutes) : '–', strong: true }]}
       />
-      <FormSelect form={form} name="projectId" label={t('project')} options={choices} />
-      <FormText form={form} name="note" label={t('note')} multiline />
+      <JobFields form={form} />
       {children}
     </FormDialog>
   );

@@ -3,29 +3,31 @@ import type { TimeEntry } from '@trades/domain/time/time-entry';
 import { Inline, Status, SyncMark } from '@trades/ui';
 import { useTexts } from '../../platform/language';
 import { useDevice, useIsUnsent } from '../../platform/session/device-context';
+import { clockState } from './clock-state';
 import { texts } from './texts';
 
 const LOOKS = {
-  running: { tone: 'done', icon: 'clock' },
-  submitted: { tone: 'waiting' },
-  approved: { tone: 'done' },
+  submitted: { tone: 'waiting', icon: 'waiting' },
+  approved: { tone: 'done', icon: 'done' },
   billed: { tone: 'done', icon: 'invoice' },
   rejected: { tone: 'problem', icon: 'rejected' },
   needs_review: { tone: 'waiting', icon: 'warning' },
 } as const;
 
-function stateOf(entry: TimeEntry, now: string): keyof typeof LOOKS {
-  if (entry.billedOnLineId) return 'billed';
-  return isForgotten(entry, now) ? 'needs_review' : entry.status;
+function lookOf(entry: TimeEntry, now: string) {
+  const status = isForgotten(entry, now) ? 'needs_review' : entry.status;
+  if (status === 'running') return clockState(entry);
+  const name = entry.billedOnLineId ? 'billed' : status;
+  return { name, ...LOOKS[name] } as const;
 }
 
 export function EntryStatus({ entry }: { entry: TimeEntry }) {
   const t = useTexts(texts);
-  const state = stateOf(entry, useDevice().now());
+  const { name, tone, icon } = lookOf(entry, useDevice().now());
   const unsent = useIsUnsent(entry.id);
   return (
     <Inline gap={1}>
-      <Status label={t(state)} {...LOOKS[state]} />
+      <Status label={t(name)} tone={tone} icon={icon} />
       {unsent && <SyncMark state="waiting" label={t('unsent')} />}
     </Inline>
   );

@@ -25,6 +25,7 @@ export function ProjectHours({ projectId }: { projectId: string }) {
   const unbilled = entries.filter(({ status, billedOnLineId }) => status === 'approved' && !billedOnLineId);
   const sums = [
     { label: t('total'), value: sum(entries), strong: true },
+    { label: t('ofWhichTravel'), value: sum(entries.filter(({ kind }) => kind === 'travel')) },
     { label: t('awaitingApproval'), value: sum(entries.filter(({ status }) => status === 'submitted')) },
     { label: t('unbilled'), value: forOffice && sum(unbilled) },
   ];

@@ -1,5 +1,6 @@
 import { Icon, makeStyles, space, Text, Touchable } from '@trades/ui';
 import { useTexts } from '../../platform/language';
+import { clockState } from './clock-state';
 import { Elapsed } from './elapsed';
 import { texts } from './texts';
 import { useClock } from './use-clock';
@@ -14,18 +15,15 @@ export function RunningClock() {
   const titleOf = useProjectTitles(running ? [running] : []);
   const entry = running ?? unended[0];
   if (!entry) return null;
-  const tone = running ? 'done' : 'waiting';
+  const state = running && clockState(running);
+  const tone = state?.tone ?? 'waiting';
   return (
     <Touchable href="/time" style={[styles.bar, styles[tone]]} activeStyle={styles[tone]}>
-      <Icon name={running ? 'clock' : 'warning'} color={tone} />
+      <Icon name={state?.icon ?? 'warning'} color={tone} />
       <Text color={tone} numberOfLines={1} style={styles.label}>
-        {running?.projectId ? titleOf(running) : t(running ? 'running' : 'needs_review')}
+        {running?.projectId && !running.breakStartedAt ? titleOf(running) : t(state?.name ?? 'needs_review')}
       </Text>
-      {running ? (
-        <Elapsed since={running.startedAt} color={tone} strong />
-      ) : (
-        <Text color={tone}>{words.day(entry)}</Text>
-      )}
+      {state ? <Elapsed since={state.since} color={tone} strong /> : <Text color={tone}>{words.day(entry)}</Text>}
     </Touchable>
   );
 }

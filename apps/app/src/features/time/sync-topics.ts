@@ -1,6 +1,9 @@
+import { endBreak, startBreak } from '@trades/domain/time/breaks';
 import { clockIn, clockOut } from '@trades/domain/time/clock';
 import { decideCorrection, timeCorrection } from '@trades/domain/time/correction';
 import { approveTime, rejectTime, reopenTime } from '@trades/domain/time/decide';
+import { deleteTime, restoreTime } from '@trades/domain/time/deletion';
+import { enterTime } from '@trades/domain/time/enter';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { defineTexts } from '../../platform/language/texts';
 import { topic } from '../sync/topic';
@@ -9,7 +12,11 @@ const entryTexts = defineTexts({
   en: {
     create: 'Hours added',
     patch: 'Hours changed',
-    delete: 'Hours deleted',
+    'time.enter': 'Hours added',
+    'time.delete': 'Hours deleted',
+    'time.restore': 'Hours restored',
+    'time.startBreak': 'Break started',
+    'time.endBreak': 'Break ended',
     'time.clockIn': 'Clocked in',
     'time.clockOut': 'Clocked out',
     'time.approve': 'Hours approved',
@@ -20,6 +27,7 @@ const entryTexts = defineTexts({
     'field.startedAt': 'Start',
     'field.endedAt': 'End',
     'field.breakMinutes': 'Break in minutes',
+    'field.breakStartedAt': 'Start of the break',
     'field.kind': 'Type',
     'field.note': 'Note',
     'field.reason': 'Reason',
@@ -29,7 +37,11 @@ const entryTexts = defineTexts({
   de: {
     create: 'Zeit nachgetragen',
     patch: 'Zeit geändert',
-    delete: 'Zeit gelöscht',
+    'time.enter': 'Zeit nachgetragen',
+    'time.delete': 'Zeit gelöscht',
+    'time.restore': 'Zeit wiederhergestellt',
+    'time.startBreak': 'Pause gestartet',
+    'time.endBreak': 'Pause beendet',
     'time.clockIn': 'Eingestempelt',
     'time.clockOut': 'Ausgestempelt',
     'time.approve': 'Zeit freigegeben',
@@ -40,6 +52,7 @@ const entryTexts = defineTexts({
     'field.startedAt': 'Beginn',
     'field.endedAt': 'Ende',
     'field.breakMinutes': 'Pause in Minuten',
+    'field.breakStartedAt': 'Beginn der Pause',
     'field.kind': 'Art',
     'field.note': 'Notiz',
     'field.reason': 'Grund',
@@ -66,7 +79,18 @@ const correctionTexts = defineTexts({
 export const syncTopics = [
   topic({
     entity: timeEntry,
-    commands: [clockIn, clockOut, approveTime, rejectTime, reopenTime],
+    commands: [
+      clockIn,
+      clockOut,
+      startBreak,
+      endBreak,
+      enterTime,
+      deleteTime,
+      restoreTime,
+      approveTime,
+      rejectTime,
+      reopenTime,
+    ],
     texts: entryTexts,
     namedBy: ['userId', 'startedAt', 'projectId'],
     href: ({ id }) => `/time?entry=${id}`,
@@ -77,6 +101,6 @@ export const syncTopics = [
     commands: [decideCorrection],
     texts: correctionTexts,
     namedBy: ['entryId'],
-    href: () => '/approvals',
+    href: () => '/approvals?show=review',
   }),
 ];

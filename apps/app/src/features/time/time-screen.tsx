@@ -1,8 +1,8 @@
-import { dateIn } from '@trades/domain/calendar/zone';
 import { timeCorrection } from '@trades/domain/time/correction';
-import { groupShifts } from '@trades/domain/time/group';
-import { totalMinutes, workedMinutes } from '@trades/domain/time/shift';
+import { groupByDay } from '@trades/domain/time/group';
+import { workedMinutes } from '@trades/domain/time/shift';
 import { type TimeEntry, timeEntry } from '@trades/domain/time/time-entry';
+import type { Warnings } from '@trades/domain/time/warnings';
 import { Button, Divider, Facts, ListRow, Screen, Stack, useTheme } from '@trades/ui';
 import { useRows } from '../../platform/database/hooks';
 import { useFix } from '../../platform/forms';
@@ -12,6 +12,7 @@ import { useActor, useCompany } from '../../platform/session/device-context';
 import { OwnTimeAccounts } from '../timesheets/own-accounts';
 import { ClockButton } from './clock-button';
 import { ClockCard } from './clock-card';
+import { DeletedHours } from './deleted-hours';
 import { EntryDialog } from './entry-dialog';
 import { EntryForm } from './entry-form';
 import { EntryStatus } from './entry-status';
@@ -19,6 +20,8 @@ import { FixDialog } from './fix-dialog';
 import { NoHours } from './no-hours';
 import { texts } from './texts';
 import { useNextProject } from './use-next-project';
+import { useWeekWarnings } from './warnings/use-week-warnings';
+import { WarningMarks } from './warnings/warning-marks';
 import { useWeek, WeekPicker } from './week';
 import { useProjectTitles, useShiftWords } from './words';
 
@@ -32,6 +35,7 @@ export function TimeScreen() {
   const fix = useFix();
   const [openId, open] = useUrlState('entry', '');
   const entries = useRows(timeEntry, { where: { userId, startedAt: week.span }, orderBy: { startedAt: 'desc' } });
+  const warnings = useWeekWarnings(week.monday, entries, userId);
   const suggested = { date: week.monday === week.present ? week.today : week.monday, projectId: useNextProject().id };
   const close = () => open('');
   return (
@@ -43,9 +47,10 @@ export function TimeScreen() {
     >
       <ClockCard />
       <OwnTimeAccounts />
-      <WeekPicker week={week} minutes={totalMinutes(entries ?? [])} />
+      <WeekPicker week={week} entries={entries ?? []} />
       {entries?.length === 0 && <NoHours hint={t('noHoursHint')} />}
-      <Days entries={entries ?? []} onOpen={open} />
+      <Days entries={entries ?? []} warnings={warnings} onOpen={open} />
+      <DeletedHours week={week} userId={userId} />
       {openId === NEW && <EntryForm title={t('addEntry')} suggested={suggested} onClose={close} />}
       {openId !== NEW && openId !== '' && <EntryDialog id={openId} onClose={close} />}
       {fix && <FixDialog key={fix.operation.id} fix={fix} />}
@@ -53,7 +58,7 @@ export function TimeScreen() {
   );
 }
 
-function Days({ entries, onOpen }: { entries: TimeEntry[]; onOpen(id: string): void }) {
+function Days({ entries, warnings, onOpen }: { entries: TimeEntry[]; warnings: Warnings; onOpen(id: string): void }) {
   const t = useTexts(texts);
   const format = useFormat();
   const words = useShiftWords();
@@ -63,9 +68,10 @@ function Days({ entries, onOpen }: { entries: TimeEntry[]; onOpen(id: string): v
   const remark = ({ id, note }: TimeEntry) =>
     requests?.some(({ entryId }) => entryId === id) ? t('correction_open') : note;
 
-  return groupShifts(entries, ({ startedAt }) => dateIn(startedAt, timeZone)).map((day) => (
+  return groupByDay(entries, timeZone).map((day) => (
     <Stack key={day.id} gap={2}>
       <Facts figures facts={[{ label: format.day(day.id), value: format.duration(day.minutes), strong: true }]} />
+      <WarningMarks warnings={day.entries.flatMap(({ id }) => warnings.get(id) ?? [])} />
       <Stack gap={0}>
         <Divider />
         {day.entries.map((entry) => (

@@ -1,4 +1,6 @@
-import { clockIn, clockOut } from '@trades/domain/time/clock';
+import { endBreak, resumedAt, startBreak } from '@trades/domain/time/breaks';
+import { beginsNewEntry, clockIn, clockOut, type Job, stoppedAt } from '@trades/domain/time/clock';
+import { deleteTime } from '@trades/domain/time/deletion';
 import { isForgotten, workedMinutes } from '@trades/domain/time/shift';
 import { type TimeEntry, timeEntry } from '@trades/domain/time/time-entry';
 import type { Patch } from '@trades/kernel';
@@ -24,20 +26,32 @@ export function useClock() {
   const started = open?.find(({ status }) => status === 'running');
   const forgotten = useNow((now) => started !== undefined && isForgotten(started, now));
   const running = forgotten ? undefined : started;
+  const change = ({ id }: TimeEntry, changes: Patch<typeof timeEntry>) =>
+    act(() => device.patch(timeEntry, id, changes));
+  const saved = (ended: TimeEntry) => ({
+    done: t('clockedOut', { worked: format.duration(workedMinutes(ended)), shift: words.shift(ended) }),
+  });
 
   return {
     ready: open !== undefined,
     running,
     /** Entries whose end only the person knows. They never block the clock. */
     unended: open?.filter((entry) => entry !== running) ?? [],
-    clockIn: (projectId: string | null) =>
-      act(() => device.run(clockIn, { id: device.newId(), projectId, startedAt: device.now() })),
+    clockIn: (job: Job) => act(() => device.run(clockIn, { ...job, id: device.newId(), startedAt: device.now() })),
     clockOut(entry: TimeEntry) {
-      const ended = { ...entry, endedAt: device.now() };
-      const done = t('clockedOut', { worked: format.duration(workedMinutes(ended)), shift: words.shift(ended) });
-      return act(() => device.run(clockOut, ended), { done });
+      const ended = stoppedAt(entry, device.now());
+      return act(() => device.run(clockOut, ended), saved(ended));
     },
-    change: ({ id }: TimeEntry, changes: Patch<typeof timeEntry>) => act(() => device.patch(timeEntry, id, changes)),
-    discard: ({ id }: TimeEntry) => act(() => device.delete(timeEntry, id), { done: t('startDiscarded') }),
+    switchJob(entry: TimeEntry, job: Job) {
+      const now = device.now();
+      if (!beginsNewEntry(entry, job, now)) return change(entry, job);
+      const ended = stoppedAt(entry, now);
+      const next = { ...job, id: device.newId(), startedAt: now };
+      return act(() => device.runBoth([clockOut, ended], [clockIn, next]), saved(ended));
+    },
+    startBreak: ({ id }: TimeEntry) => act(() => device.run(startBreak, { id, breakStartedAt: device.now() })),
+    endBreak: (entry: TimeEntry) => act(() => device.run(endBreak, resumedAt(entry, device.now()))),
+    change,
+    discard: ({ id }: TimeEntry) => act(() => device.run(deleteTime, { id }), { done: t('startDiscarded') }),
   };
 }

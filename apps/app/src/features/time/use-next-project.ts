@@ -17,11 +17,13 @@ export function useNextProject(givenId?: string) {
   const latest = useRows(timeEntry, { where: { userId }, orderBy: { startedAt: 'desc' }, limit: 1 });
   const lastUsed = useRow(project, latest?.[0]?.projectId);
   const stillOpen = lastUsed?.status === 'planned' || lastUsed?.status === 'active';
-  const likelyId = likelyProject(planned?.map(({ projectId }) => projectId) ?? [], stillOpen ? lastUsed.id : null);
+  const plannedIds = [...new Set(planned?.map(({ projectId }) => projectId))];
+  const likelyId = likelyProject(plannedIds, stillOpen ? lastUsed.id : null);
   const next = useRow(project, givenId ?? (chosenId || likelyId));
   return {
     ready: [planned, latest, lastUsed, next].every((read) => read !== undefined),
     id: next?.id ?? null,
+    plannedIds,
     choose: (id: string | null) => setChosenId(id ?? NONE),
     forgetChoice(): void {
       if (chosenId) setChosenId('');

@@ -1,6 +1,7 @@
 import { dateIn } from '@trades/domain/calendar/zone';
 import { project } from '@trades/domain/projects/project';
-import type { Shift } from '@trades/domain/time/shift';
+import { type Shift, travelMinutes } from '@trades/domain/time/shift';
+import type { TimeEntry } from '@trades/domain/time/time-entry';
 import { useRows } from '../../platform/database/hooks';
 import { joined, useFormat, useTexts } from '../../platform/language';
 import { useCompany } from '../../platform/session/device-context';
@@ -15,19 +16,26 @@ export function useShiftWords() {
     endedAt ? `${format.time(startedAt)}–${format.time(endedAt)}` : t('from', { time: format.time(startedAt) });
   const shift = (each: Shift) =>
     joined(span(each), each.breakMinutes > 0 && t('breakOf', { minutes: each.breakMinutes }));
-  return { day, span, shift, dayAndShift: (each: Shift) => joined(day(each), shift(each)) };
+  function travel(entries: TimeEntry[]) {
+    const minutes = travelMinutes(entries);
+    return minutes > 0 ? t('withTravel', { travel: format.duration(minutes) }) : undefined;
+  }
+  return { day, span, shift, travel, dayAndShift: (each: Shift) => joined(day(each), shift(each)) };
 }
 
 interface OnProject {
   projectId: string | null;
+  kind?: string;
 }
 
-/** Names the projects of `rows`, archived ones too. */
+/** Names the projects of `rows`, archived ones too, and marks travel as such. */
 export function useProjectTitles(rows: readonly OnProject[]): (row: OnProject) => string {
   const t = useTexts(texts);
   const ids = [...new Set(rows.flatMap(({ projectId }) => projectId ?? []))].sort();
   const projects = useRows(project, { where: { id: { in: ids } } });
   const titles = new Map(projects?.map(({ id, title }) => [id, title]));
   // A worker keeps their hours on a project that is no longer shared with them.
-  return ({ projectId }) => (projectId === null ? t('noProject') : (titles.get(projectId) ?? t('project')));
+  const titleOf = (id: string) => titles.get(id) ?? t('project');
+  return ({ projectId, kind }) =>
+    joined(kind === 'travel' && t('travel'), projectId !== null && titleOf(projectId)) || t('noProject');
 }

@@ -6,6 +6,8 @@ import { useFormat, useTexts } from '../../platform/language';
 import { useDevice } from '../../platform/session/device-context';
 import { SomeRows } from '../shell/some-rows';
 import { useUserNames } from '../team/names';
+import { clockState } from '../time/clock-state';
+import { EntryStatus } from '../time/entry-status';
 import { useProjectTitles } from '../time/words';
 import { texts } from './texts';
 
@@ -29,7 +31,8 @@ export function AtWork({ hideEmpty }: { hideEmpty: boolean }) {
             leading={<Avatar name={nameOf(entry)} />}
             title={nameOf(entry)}
             subtitle={titleOf(entry)}
-            value={t('since', { time: format.time(entry.startedAt) })}
+            value={t('since', { time: format.time(clockState(entry).since) })}
+            trailing={entry.breakStartedAt && <EntryStatus entry={entry} />}
           />
         )}
       </SomeRows>

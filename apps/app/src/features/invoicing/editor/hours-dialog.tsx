@@ -11,6 +11,7 @@ import { useAction } from '../../../platform/forms';
 import { useFormat, useTexts } from '../../../platform/language';
 import { useDevice } from '../../../platform/session/device-context';
 import { useUserNames } from '../../team/names';
+import { texts as timeTexts } from '../../time/texts';
 import { texts } from './texts';
 import type { Editing } from './use-editing';
 
@@ -33,6 +34,7 @@ function useUnbilledHours(customerId: string, projectId: string | null) {
 export function HoursDialog({ editing, onClose }: { editing: Editing; onClose(): void }) {
   const { draft } = editing;
   const t = useTexts(texts);
+  const word = useTexts(timeTexts);
   const format = useFormat();
   const act = useAction();
   const device = useDevice();
@@ -94,7 +96,11 @@ export function HoursDialog({ editing, onClose }: { editing: Editing; onClose():
             <ListRow
               key={entry.id}
               title={title}
-              subtitle={present(!draft.project && entry.projectTitle, entry.note).join(' · ')}
+              subtitle={present(
+                entry.kind === 'travel' && word('travel'),
+                !draft.project && entry.projectTitle,
+                entry.note,
+              ).join(' · ')}
               value={format.duration(workedMinutes(entry))}
               before={<Checkbox label={title} hideLabel value={!leftOut.includes(entry.id)} onChange={choose} />}
             />

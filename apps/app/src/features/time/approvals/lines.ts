@@ -2,6 +2,7 @@ import { type User, user } from '@trades/domain/team/user';
 import { groupShifts } from '@trades/domain/time/group';
 import { workedMinutes } from '@trades/domain/time/shift';
 import type { TimeEntry } from '@trades/domain/time/time-entry';
+import type { Warnings } from '@trades/domain/time/warnings';
 import type { ReactNode } from 'react';
 import { useRows } from '../../../platform/database/hooks';
 
@@ -17,6 +18,7 @@ export interface Line {
 /** What the office's table and the phone's list are both given. */
 export interface LinesProps {
   lines: Line[];
+  warnings: Warnings;
   empty: ReactNode;
   onOpen(entryId: string): void;
   onReject(entries: TimeEntry[]): void;

@@ -3,13 +3,14 @@ import { Button, Inline, List, makeStyles, Stack, Status, space, Text, Touchable
 import type { ReactElement } from 'react';
 import { joined, useFormat, useTexts } from '../../../platform/language';
 import { EntryStatus } from '../entry-status';
+import { WarningMarks } from '../warnings/warning-marks';
 import { useProjectTitles, useShiftWords } from '../words';
 import { DecisionButtons } from './decision-buttons';
 import type { Line, LinesProps } from './lines';
 import { texts } from './texts';
 import { useDecisions } from './use-decisions';
 
-export function WeekList({ lines, header, empty, onOpen, onReject }: LinesProps & { header: ReactElement }) {
+export function WeekList({ lines, warnings, header, empty, onOpen, onReject }: LinesProps & { header: ReactElement }) {
   const format = useFormat();
   const styles = useStyles();
   const words = useShiftWords();
@@ -32,6 +33,7 @@ export function WeekList({ lines, header, empty, onOpen, onReject }: LinesProps 
             {joined(titleOf(entry), entry.note)}
           </Text>
         </Touchable>
+        <WarningMarks warnings={warnings.get(entry.id)} />
         <DecisionButtons entry={entry} onReject={onReject} />
       </Stack>
     );
@@ -45,22 +47,19 @@ function PersonHead({ person, entries, minutes }: Line) {
   const format = useFormat();
   const styles = useStyles();
   const { approve } = useDecisions();
+  const words = useShiftWords();
   const waiting = entries.filter(awaitsDecision);
   return (
     <Inline style={[styles.row, styles.head]}>
       <Stack gap={0} grow>
         <Text variant="heading">{person.name}</Text>
         <Text color="secondary" figures>
-          {format.duration(minutes)}
+          {joined(format.duration(minutes), words.travel(entries))}
         </Text>
         {!person.active && <Status tone="waiting" icon="warning" label={t('deactivated')} />}
       </Stack>
       {waiting.length > 1 && (
-        <Button
-          label={t('approvePerson', { count: waiting.length })}
-          variant="quiet"
-          onPress={() => approve(waiting)}
-        />
+        <Button label={t('approveAll', { count: waiting.length })} variant="quiet" onPress={() => approve(waiting)} />
       )}
     </Inline>
   );

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { joined, useFormat, useTexts } from '../../../platform/language';
 import { EntryStatus } from '../entry-status';
 import { texts as timeTexts } from '../texts';
+import { WarningMarks } from '../warnings/warning-marks';
 import { useProjectTitles, useShiftWords } from '../words';
 import { DecisionButtons } from './decision-buttons';
 import type { Line, LinesProps } from './lines';
@@ -15,7 +16,7 @@ interface WeekTableProps extends LinesProps {
   onSelect(entryIds: Set<string>): void;
 }
 
-export function WeekTable({ lines, empty, selectedIds, onSelect, onOpen, onReject }: WeekTableProps) {
+export function WeekTable({ lines, warnings, empty, selectedIds, onSelect, onOpen, onReject }: WeekTableProps) {
   const t = useTexts(texts);
   const words = useShiftWords();
   const isTicked = (line: Line) => line.entries.every(({ id }) => selectedIds.has(id));
@@ -31,7 +32,7 @@ export function WeekTable({ lines, empty, selectedIds, onSelect, onOpen, onRejec
     <Table
       label={t('approvals')}
       rows={lines}
-      columns={useColumns(lines, onReject)}
+      columns={useColumns({ lines, warnings, onReject })}
       empty={empty}
       onOpen={(line) => (line.entry ? onOpen(line.id) : toggle([line]))}
       selection={{
@@ -43,7 +44,11 @@ export function WeekTable({ lines, empty, selectedIds, onSelect, onOpen, onRejec
   );
 }
 
-function useColumns(lines: Line[], onReject: LinesProps['onReject']): Column<Line>[] {
+function useColumns({
+  lines,
+  warnings,
+  onReject,
+}: Pick<LinesProps, 'lines' | 'warnings' | 'onReject'>): Column<Line>[] {
   const t = useTexts(texts);
   const word = useTexts(timeTexts);
   const format = useFormat();
@@ -57,10 +62,29 @@ function useColumns(lines: Line[], onReject: LinesProps['onReject']): Column<Lin
     return count > 0 && <Text color="secondary">{t('waitingCount', { count })}</Text>;
   }
 
+  function details({ id, entry, entries }: Line) {
+    if (!entry)
+      return (
+        <Text color="secondary" numberOfLines={1}>
+          {words.travel(entries)}
+        </Text>
+      );
+    return (
+      <Inline grow justify="between">
+        <Text numberOfLines={1} style={styles.name}>
+          {titleOf(entry)}
+          {entry.note !== '' && <Text color="secondary">{` · ${entry.note}`}</Text>}
+        </Text>
+        <WarningMarks brief warnings={warnings.get(id)} />
+      </Inline>
+    );
+  }
+
   return [
     {
       key: 'person',
       title: t('person'),
+      width: space(44),
       cell: ({ person, entry }) =>
         entry ? (
           <Text numberOfLines={1} style={styles.belowName}>
@@ -76,12 +100,12 @@ function useColumns(lines: Line[], onReject: LinesProps['onReject']): Column<Lin
         ),
       total: word('total'),
     },
-    { key: 'project', title: word('project'), hideBelow: 700, cell: ({ entry }) => entry && titleOf(entry) },
-    { key: 'note', title: word('note'), hideBelow: 1000, cell: ({ entry }) => entry?.note },
+    { key: 'project', title: word('project'), cell: details, total: words.travel(shown) },
     {
       key: 'times',
       title: word('times'),
       width: space(30),
+      hideBelow: 760,
       numeric: true,
       cell: ({ entry }) =>
         entry && (
@@ -95,7 +119,7 @@ function useColumns(lines: Line[], onReject: LinesProps['onReject']): Column<Lin
       title: t('break'),
       width: space(20),
       numeric: true,
-      hideBelow: 780,
+      hideBelow: 900,
       cell: ({ entry }) => entry && (entry.breakMinutes > 0 ? t('minutes', { minutes: entry.breakMinutes }) : '–'),
     },
     {
