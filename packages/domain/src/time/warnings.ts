@@ -36,7 +36,7 @@ function breaches({ entries, minutes, pausesMinutes, restMinutes }: WorkingDay, 
   return found;
 }
 
-function lateRecords(entries: readonly TimeEntry[], within: Limit, zone: string): Warning[] {
+export function lateRecords(entries: readonly TimeEntry[], within: Limit, zone: string): Warning[] {
   return groupByDay(entries, zone).flatMap((day) => {
     const tooLateAt = startOfDay(addDays(day.id, within.limit + 1), zone);
     return day.entries

@@ -14,6 +14,8 @@ export interface WorkingTimeLaw {
   recordedWithinDays?: Limit;
 }
 
+export const RECORDED_WITHIN_DAYS: Limit = { limit: 7, source: '§ 17 MiLoG' };
+
 /** The rules for adults, without the exceptions that a collective agreement may make. */
 export const WORKING_TIME_LAWS: Record<string, WorkingTimeLaw> = {
   DE: {
@@ -24,7 +26,7 @@ export const WORKING_TIME_LAWS: Record<string, WorkingTimeLaw> = {
     breakPartMinutesMin: 15,
     dayMax: { limit: 10 * 60, source: '§ 3 ArbZG' },
     restMin: { limit: 11 * 60, source: '§ 5 ArbZG' },
-    recordedWithinDays: { limit: 7, source: '§ 17 MiLoG' },
+    recordedWithinDays: RECORDED_WITHIN_DAYS,
   },
   AT: {
     breaks: [{ overMinutes: 6 * 60, limit: 30, source: '§ 11 AZG' }],

@@ -2,7 +2,7 @@ import { type DayPlan, dayPlans, type WorkCalendar } from '../absences/day-plan'
 import { addDays } from '../calendar/dates';
 import { inForce } from '../calendar/in-force';
 import { daySpan } from '../calendar/zone';
-import { totalMinutes } from '../time/shift';
+import { type Shift, totalMinutes } from '../time/shift';
 import type { TimeEntry } from '../time/time-entry';
 import { type OvertimeAdjustment, signedMinutes } from './adjustment';
 
@@ -22,7 +22,7 @@ export const countedMinutes = (entries: readonly TimeEntry[]): number =>
   totalMinutes(entries.filter(({ status }) => status !== 'rejected'));
 
 /** An entry belongs to the day on which it starts. */
-export function entriesBetween(entries: readonly TimeEntry[], from: string, to: string, zone: string): TimeEntry[] {
+export function entriesBetween<Each extends Shift>(entries: readonly Each[], from: string, to: string, zone: string) {
   const { gte, lt } = daySpan(from, to, zone);
   return entries.filter(({ startedAt }) => startedAt >= gte && startedAt < lt);
 }

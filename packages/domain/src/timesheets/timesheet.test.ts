@@ -23,6 +23,7 @@ const records = (more) => ({
   holidays: [],
   adjustments: [],
   entries: [],
+  deletions: [],
   ...more,
 });
 const balance = (more, today = '2027-03-02') => balanceOn(records(more), today, { today, timeZone });
@@ -106,7 +107,7 @@ test('whatever happened, what is brought forward, the days and the adjustments a
     adjustments: some(fc.record({ id: fc.uuid(), date, minutes, kind: fc.constantFrom('opening', 'paid_out') })),
   });
   const addsUp = fc.property(given, date, (each, today) => {
-    const sums = timesheetOf(each, '2027-04', { today, timeZone }).minutes;
+    const sums = timesheetOf(records(each), '2027-04', { today, timeZone }).minutes;
     expect(sums.carried + sums.difference + sums.adjusted).toBe(sums.balance ?? 0);
   });
   fc.assert(addsUp, { seed: 4, numRuns: 150 });

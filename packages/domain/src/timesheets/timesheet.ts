@@ -1,8 +1,10 @@
 import { type DayPlan, dayPlans, daysAway } from '../absences/day-plan';
-import { addDays, addMonths, daysBetween } from '../calendar/dates';
-import { dateIn } from '../calendar/zone';
-import { groupShifts } from '../time/group';
+import { addDays, addMonths } from '../calendar/dates';
+import type { TimeDeletion } from '../time/deletion';
+import { groupByDay } from '../time/group';
 import type { TimeEntry } from '../time/time-entry';
+import { lateRecords } from '../time/warnings';
+import { RECORDED_WITHIN_DAYS } from '../time/working-time-law';
 import {
   adjustedMinutes,
   balanceOn,
@@ -13,9 +15,6 @@ import {
   type Present,
   type TimeRecords,
 } from './balance';
-
-// § 17 (1) MiLoG.
-const RECORD_WITHIN_DAYS = 7;
 
 export interface SheetDay extends DayPlan {
   entries: TimeEntry[];
@@ -30,8 +29,8 @@ export type Timesheet = ReturnType<typeof timesheetOf>;
 
 export const daysOfMonth = (month: string) => ({ from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) });
 
-export const isRecordedLate = ({ startedAt, recordedAt }: TimeEntry, zone: string): boolean =>
-  recordedAt !== null && daysBetween(dateIn(startedAt, zone), dateIn(recordedAt, zone)) > RECORD_WITHIN_DAYS;
+export const isRecordedLate = (entry: TimeEntry, zone: string): boolean =>
+  lateRecords([entry], RECORDED_WITHIN_DAYS, zone).length > 0;
 
 /** `null` if none is known. */
 const sumOf = (minutes: (number | null)[]) =>
@@ -42,7 +41,7 @@ export function workMonth(records: TimeRecords, month: string, { today, timeZone
   const { from, to } = daysOfMonth(month);
   const entries = entriesBetween(records.entries, from, to, timeZone);
   entries.sort((a, b) => a.startedAt.localeCompare(b.startedAt));
-  const byDay = groupShifts(entries, ({ startedAt }) => dateIn(startedAt, timeZone));
+  const byDay = groupByDay(entries, timeZone);
   const absences = records.absences.filter(({ status }) => status === 'approved');
   const opening = openingFor(records, to);
 
@@ -71,7 +70,11 @@ export function workMonth(records: TimeRecords, month: string, { today, timeZone
 }
 
 /** The month with its overtime account, in which `carried + difference + adjusted = balance`. */
-export function timesheetOf(records: TimeRecords, month: string, present: Present) {
+export function timesheetOf(
+  records: TimeRecords & { deletions: readonly TimeDeletion[] },
+  month: string,
+  present: Present,
+) {
   const { from, to } = daysOfMonth(month);
   const worked = workMonth(records, month, present);
   const opening = openingFor(records, to);
@@ -81,7 +84,8 @@ export function timesheetOf(records: TimeRecords, month: string, present: Presen
     adjusted: opening ? adjustedMinutes(records, opensNow ? opening.date : from, to) : null,
     balance: balanceOn(records, to, present),
   };
-  return { ...worked, isOver: to < present.today, minutes: { ...worked.minutes, ...account } };
+  const deletions = entriesBetween(records.deletions, from, to, present.timeZone);
+  return { ...worked, deletions, isOver: to < present.today, minutes: { ...worked.minutes, ...account } };
 }
 
 /** Someone who has left still has a sheet for each month in which they worked or were away. */

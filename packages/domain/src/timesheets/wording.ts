@@ -58,7 +58,7 @@ export function wordingOf(
     ),
   });
 
-  function linesOf(day: SheetDay): SheetLine[] {
+  function linesOf(day: SheetDay, deletions: Timesheet['deletions']): SheetLine[] {
     const { date, holiday, holidayShare, entries } = day;
     const named = (name: string, share: number) => (share < 1 ? words.half(name) : name);
     const away = present(
@@ -66,7 +66,12 @@ export function wordingOf(
       ...day.away.map(({ absence, share }) => named(absenceName(absence, language), share)),
     ).join(', ');
     const free = away || entries.length === 0 ? [{ id: date, project: '', away, remarks: [] }] : [];
-    return [...free, ...entries.map(lineOf)].map((line, index) => ({ ...line, date, ...(index === 0 && { day }) }));
+    const deleted = deletions
+      .filter(({ startedAt }) => dateIn(startedAt, timeZone) === date)
+      .map((was) => words.deleted(dateOf(was.removedAt), nameOf(was.removedBy) ?? '', shiftOf(was)));
+    return [...free, ...entries.map(lineOf)].map((line, index) =>
+      index === 0 ? { ...line, date, day, remarks: [...line.remarks, ...deleted] } : { ...line, date },
+    );
   }
 
   const activityOf = ({ entry, project, away }: SheetLine) =>
@@ -75,7 +80,7 @@ export function wordingOf(
   return {
     words,
     formats,
-    lines: ({ days }: Timesheet) => days.flatMap(linesOf),
+    lines: ({ days, deletions }: Timesheet) => days.flatMap((day) => linesOf(day, deletions)),
     cells(line: SheetLine) {
       const { day, entry } = line;
       return {

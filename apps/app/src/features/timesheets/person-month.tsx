@@ -121,7 +121,7 @@ function LineTable({ lines, words, onOpen }: LinesProps) {
 function LineList({ lines, words, onOpen }: LinesProps) {
   const t = useTexts(texts);
   const styles = useStyles();
-  const told = lines.filter(({ cells }) => cells.activity || cells.difference);
+  const told = lines.filter(({ cells, remarks }) => cells.activity || cells.difference || remarks.length > 0);
   return (
     <Stack gap={0}>
       <SomeRows rows={told} firstCount={Number.POSITIVE_INFINITY} none={t('nothing')}>

@@ -3,6 +3,7 @@ import { holiday } from '@trades/domain/absences/holiday';
 import { workSchedule } from '@trades/domain/absences/schedule';
 import { daySpan } from '@trades/domain/calendar/zone';
 import { user } from '@trades/domain/team/user';
+import { timeDeletion } from '@trades/domain/time/deletion';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { overtimeAdjustment } from '@trades/domain/timesheets/adjustment';
 import { openingFor } from '@trades/domain/timesheets/balance';
@@ -13,7 +14,7 @@ import { useCompany } from '../../platform/session/device-context';
 import { useToday } from '../../platform/session/use-today';
 import { readLeaveRecords, rowsOf } from '../absences/use-leave';
 
-const SOURCES = [absence, holiday, overtimeAdjustment, timeEntry, user, workSchedule];
+const SOURCES = [absence, holiday, overtimeAdjustment, timeDeletion, timeEntry, user, workSchedule];
 
 const usePresent = () => ({ today: useToday(), timeZone: useCompany().timeZone });
 
@@ -31,7 +32,8 @@ export function useTimesheet(userId: string, month: string) {
     const [first = from] = [openingFor(account, to)?.date, from].sort();
     const startedAt = daySpan(first, to, present.timeZone);
     const entries = await store.select(timeEntry, { where: { userId, startedAt } });
-    return timesheetOf({ ...account, entries }, month, present);
+    const deletions = await store.select(timeDeletion, { where: { userId, startedAt } });
+    return timesheetOf({ ...account, entries, deletions }, month, present);
   });
 }
 

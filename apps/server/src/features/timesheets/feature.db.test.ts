@@ -3,6 +3,7 @@ import { absence } from '@trades/domain/absences/absence';
 import { holiday } from '@trades/domain/absences/holiday';
 import { workSchedule } from '@trades/domain/absences/schedule';
 import { project } from '@trades/domain/projects/project';
+import { timeDeletion } from '@trades/domain/time/deletion';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { overtimeAdjustment } from '@trades/domain/timesheets/adjustment';
 import { linkTimesheets, listBalances } from '@trades/domain/timesheets/api';
@@ -33,8 +34,19 @@ beforeAll(async () => {
 
   const at = (day, time) => `2021-03-${day}T${time}:00.000Z`;
   const shift = (day, start, end) => ({ startedAt: at(day, start), endedAt: at(day, end), breakMinutes: 0 });
-  const revisions = [{ ...shift(25, '06:00', '14:00'), changedAt: at(26, '08:00'), changedBy: admin.userId }];
+  const revisions = [
+    {
+      ...shift(25, '06:00', '14:00'),
+      kind: 'work',
+      projectId,
+      note: '',
+      changedAt: at(26, '08:00'),
+      changedBy: admin.userId,
+    },
+  ];
   await server.sync.write(admin.companyId, async ({ tx }) => {
+    const removal = { removedAt: at(24, '18:00'), removedBy: userId };
+    await tx.insert(timeDeletion, { id: randomUUID(), userId, ...shift(24, '06:00', '08:00'), ...removal });
     for (const entry of [
       { ...shift(25, '06:00', '15:00'), breakMinutes: 30, status: 'approved', revisions },
       { ...shift(29, '04:15', '05:00'), kind: 'travel', note: '@Stau' },
@@ -77,6 +89,7 @@ test('the PDF shows each day in the company’s zone, with corrections and late 
     'Überstundensaldo +9:15 Urlaubstage 2',
     `25.03. 07:00 16:00 0:30 8:30 ${FORMULA} Freigegeben 8:00 +0:30`,
     'Korrigiert am 26.03.2021 von Petra Brandt, vorher 07:00–15:00',
+    'Eintrag 07:00–09:00, Pause 0:00 gelöscht am 24.03.2021 von Jonas Weber',
     '26.03. Betriebsfest 6:00 6:00 0:00',
     '29.03. 06:15 07:00 0:45 Fahrt',
     'Verspätet erfasst am 09.04.2021',

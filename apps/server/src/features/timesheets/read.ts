@@ -7,6 +7,7 @@ import { present } from '@trades/domain/invoicing/print/voice';
 import { createFormats } from '@trades/domain/locale/format';
 import { project } from '@trades/domain/projects/project';
 import { user } from '@trades/domain/team/user';
+import { timeDeletion } from '@trades/domain/time/deletion';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { overtimeAdjustment } from '@trades/domain/timesheets/adjustment';
 import { linkTimesheets } from '@trades/domain/timesheets/api';
@@ -47,6 +48,7 @@ export async function readSheets(
       schedules: await own.list(workSchedule, where),
       absences: await own.list(absence, where),
       adjustments: await own.list(overtimeAdjustment, where),
+      deletions: await own.list(timeDeletion, where),
       entries: await own.list(timeEntry, where),
     };
     const sheet = timesheetOf(records, month, { today: dateIn(now, firm.timeZone), timeZone: firm.timeZone });
