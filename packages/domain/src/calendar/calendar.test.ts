@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { Temporal } from 'temporal-polyfill';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { addDays, daysBetween, mondayOf, weekOf } from './dates';
 import { dateIn, instantAt, isTimeZone, startOfDay, timeIn } from './zone';
 
@@ -16,6 +17,33 @@ test('the day on which the clocks go back has 25 hours', () => {
   const start = (date) => Date.parse(startOfDay(date, 'Europe/Berlin'));
   expect((start(addDays('2021-10-31', 1)) - start('2021-10-31')) / 60_000).toBe(1500);
 });
+
+test('zones need no formatToParts, which labels its parts wrongly on an iPhone', () => {
+  const parts = vi.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockReturnValue([]);
+  onTestFinished(() => parts.mockRestore());
+  expect(dateIn('2025-06-30T22:00:00Z', 'Europe/Zurich')).toBe('2025-07-01');
+  expect(instantAt('2025-07-01', '00:00', 'Europe/Zurich')).toBe('2025-06-30T22:00:00.000Z');
+});
+
+test.each(['Europe/Berlin', 'America/Santiago', 'America/St_Johns', 'Australia/Lord_Howe', 'Pacific/Auckland'])(
+  'around each change of the clocks in %s, times agree with Temporal’s',
+  (zone) => {
+    let change = Temporal.Instant.from('2025-01-01T00:00Z').toZonedDateTimeISO(zone);
+    for (let count = 0; count < 2; count++) {
+      change = change.getTimeZoneTransition('next');
+      for (let minutes = -1560; minutes <= 1560; minutes += 30) {
+        const moment = change.add({ minutes });
+        const instant = moment.toInstant().toString();
+        expect(`${dateIn(instant, zone)}T${timeIn(instant, zone)}:00`).toBe(moment.toPlainDateTime().toString());
+
+        const wall = change.toPlainDateTime().add({ minutes });
+        const [date, time] = wall.toString({ smallestUnit: 'minute' }).split('T');
+        expect(Date.parse(instantAt(date, time, zone))).toBe(wall.toZonedDateTime(zone).epochMilliseconds);
+        expect(Date.parse(startOfDay(date, zone))).toBe(wall.toPlainDate().toZonedDateTime(zone).epochMilliseconds);
+      }
+    }
+  },
+);
 
 test.each([
   ['2020-12-28', 2020, 53],

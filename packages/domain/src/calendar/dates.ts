@@ -13,7 +13,7 @@ export function weekOf(date: string): { year: number; week: number } {
   return { year: thursday.year, week: Math.ceil(thursday.dayOfYear / 7) };
 }
 
-const DAY_MS = 24 * 60 * 60_000;
+export const DAY_MS = 24 * 60 * 60_000;
 
 /** Both ends included. Without Temporal, which is too slow on a phone for years of days. */
 export function datesBetween(from: string, to: string): string[] {

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { Language } from '../company/contact';
+import { remembered } from './remembered';
 
 export interface Place {
   language: Language;
@@ -10,15 +11,6 @@ export interface Place {
 }
 
 export type Formats = ReturnType<typeof createFormats>;
-
-function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const made = new Map<Key, Value>();
-  return (key) => {
-    const value = made.get(key) ?? make(key);
-    made.set(key, value);
-    return value;
-  };
-}
 
 const placesOf = (value: string) => Big(value).toFixed().split('.')[1]?.length ?? 0;
 
