@@ -11,7 +11,13 @@ import { HOURLY_RATE } from '../support/world';
 import { MARKER_PRICE } from './actions';
 
 // Only someone else's earlier decision may stand in an operation's way.
-const FAIR_REFUSALS = ['record.missing', 'time.changedMeanwhile', 'time.alreadyApproved', 'time.alreadyEnded'];
+const FAIR_REFUSALS = [
+  'record.missing',
+  'sync.overruled',
+  'time.changedMeanwhile',
+  'time.alreadyApproved',
+  'time.alreadyEnded',
+];
 
 function nothingWaitsOrIsRefusedUnfairly({ phones }) {
   for (const { state, refusal, operation } of phones.flatMap((phone) => phone.getState().outbox)) {

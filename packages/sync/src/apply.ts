@@ -6,7 +6,12 @@ import { parseOrRefuse, validChanges } from './validate';
 type Edit = Exclude<Operation, { kind: 'command' }>;
 
 /** Picks those of a patch's changes that win against concurrent edits. */
-export type Merge = (entity: Entity, patch: Extract<Operation, { kind: 'patch' }>, changes: Changes) => Changes;
+export type Merge = (
+  entity: Entity,
+  patch: Extract<Operation, { kind: 'patch' }>,
+  changes: Changes,
+  row: Row,
+) => Changes;
 
 /** What an operation means. The device and the server both run this; only the server has a `merge`. */
 export async function applyOperation(model: Model, context: Context, operation: Operation, merge?: Merge) {
@@ -39,7 +44,7 @@ async function applyEdit(entity: Entity, context: Context, operation: Edit, merg
 
   if (operation.kind === 'delete') return tx.delete(entity, id);
   if (operation.kind === 'create') return tx.insert(entity, { ...row, ...rule.also?.(row, undefined, context) });
-  const changes = merge?.(entity, operation, values) ?? values;
+  const changes = merge?.(entity, operation, values, row) ?? values;
   if (Object.keys(changes).length === 0) return;
   await tx.update(entity, id, { ...changes, ...rule.also?.({ ...row, ...changes }, row, context) });
 }

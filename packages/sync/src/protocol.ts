@@ -57,7 +57,12 @@ export const pushRequest = z.object({
 export type PushRequest = z.infer<typeof pushRequest>;
 
 const result = z.discriminatedUnion('status', [
-  z.object({ id, status: z.literal(['applied', 'retry_later']) }),
+  z.object({
+    id,
+    status: z.literal('applied'),
+    overruled: z.array(z.string()).optional().describe('The fields of a patch in which a later edit stands instead'),
+  }),
+  z.object({ id, status: z.literal('retry_later') }),
   z.object({ id, status: z.literal('rejected'), refusal }),
 ]);
 export type Result = z.infer<typeof result>;

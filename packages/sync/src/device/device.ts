@@ -57,7 +57,7 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
   const now = () => new Date(nowMs()).toISOString();
   const listeners = new Set<() => void>();
   const replica = await Replica.open(model, store, { id: newId(), role: actor.role }, () => publish());
-  const exchange = new Exchange(replica, store, transport, now);
+  const exchange = new Exchange(replica, store, transport, now, newId);
   const oneRoundAtATime = pLimit(1);
   let state: DeviceState = { actor, outbox: [], uploads: [], lastPosition: 0, download: null, syncedAt: null };
 

@@ -10,6 +10,7 @@ import {
   REQUEST_REFUSALS,
   type Result,
 } from '../protocol';
+import { overruledPart } from './overruled';
 import type { Replica } from './replica';
 import type { DeviceStore } from './store';
 import { JOURNAL_MS, type OutboxItem, outbox, type Progress, SETTLED_UPLOADS, upload } from './tables';
@@ -64,6 +65,7 @@ export class Exchange {
     private readonly store: DeviceStore,
     private readonly transport: Transport,
     private readonly now: () => string,
+    private readonly newId: () => string,
   ) {}
 
   async run(): Promise<Connection> {
@@ -114,7 +116,11 @@ export class Exchange {
 
     const results = new Map(answer.results.map((result) => [result.id, result]));
     const items = batch.flatMap((item) => this.settled(item, results.get(item.id)) ?? []);
-    await this.replica.step(() => ({ items, news: { tables: answer.tables }, progress: { head: answer.head } }));
+    await this.replica.step(() => {
+      const pending = this.pending();
+      const lost = batch.flatMap((item) => overruledPart(item, results.get(item.id), pending, this.newId) ?? []);
+      return { items: [...items, ...lost], news: { tables: answer.tables }, progress: { head: answer.head } };
+    });
     return items.length < batch.length ? 'trouble' : undefined;
   }
 

@@ -3,7 +3,7 @@ import { applyOperation } from '../apply';
 import { commandNamed, entityNamed } from '../lookup';
 import { type Operation, operation as operationSchema, type PushRequest } from '../protocol';
 import type { OpenCommit } from './commit';
-import { correctedTime, winningChanges } from './merge';
+import { correctedTime, overruledFields, winningChanges } from './merge';
 import type { AppliedListener, Caller, RejectionListener, ServerContext, ServerPart } from './parts';
 import { workerReach } from './reach';
 import { findReceipts, type Receipt, storeReceipts } from './receipts';
@@ -38,13 +38,16 @@ export async function applyBatch(rules: Rules, commit: OpenCommit, push: Push, b
     if (operation.kind !== 'command') await reach?.checkRow(entityNamed(model, operation.entity), operation.rowId);
 
     const parts = rules.parts?.filter((part) => part.concerns(operation)) ?? [];
+    const overruled: string[] = [];
     const touched = await perform(operation, parts, async (context) => {
       const editor = { at: context.at, deviceId: push.request.deviceId };
-      await applyOperation(model, context, operation, (entity, { rowId, seenSeq }, changes) =>
-        winningChanges(entity, commit.rows.editsOf(entity.name, rowId), changes, editor, seenSeq),
-      );
+      await applyOperation(model, context, operation, (entity, { rowId, seenSeq }, changes, row) => {
+        const winners = winningChanges(entity, commit.rows.editsOf(entity.name, rowId), changes, editor, seenSeq);
+        overruled.push(...overruledFields(entity, changes, winners, row));
+        return winners;
+      });
     });
-    return { result: { id: sent.id, status: 'applied' }, touched };
+    return { result: { id: sent.id, status: 'applied', ...(overruled.length > 0 && { overruled }) }, touched };
   });
 
   const { tx, db, now } = commit;

@@ -31,6 +31,12 @@ export function winningChanges(
   return Object.fromEntries(Object.entries(changes).filter(([key]) => groupOf(entity, key).every(beats)));
 }
 
+/** The fields that lost, unless the row holds the same anyway. */
+export function overruledFields(entity: Entity, changes: Changes, winners: Changes, row: Changes): string[] {
+  const differs = (key: string) => key in changes && JSON.stringify(changes[key]) !== JSON.stringify(row[key]);
+  return Object.keys(changes).filter((key) => !(key in winners) && groupOf(entity, key).some(differs));
+}
+
 export function stamp(edits: Edits, changes: Changes, editor: Editor, seq: number): void {
   for (const key of Object.keys(changes)) edits[key] = { ...editor, seq };
 }
