@@ -5,7 +5,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/../../packages/ui/src'],
   testMatch: ['**/*.test.tsx'],
   testEnvironment: support('phone-environment.cjs'),
-  setupFilesAfterEnv: [support('phone-natives.ts')],
+  setupFilesAfterEnv: ['react-native-gesture-handler/jestSetup', support('phone-natives.ts')],
   resolver: 'react-native-worklets/jest/resolver',
   transform: { '\\.mjs$': 'babel-jest' },
   // These packages ship only ES modules or untranspiled source.

@@ -1,12 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, renameSync } from 'node:fs';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { confirmFile } from '@trades/domain/media/api';
 import { photo } from '@trades/domain/media/photo';
 import { changeMember } from '@trades/domain/team/change-member';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 import { Linking } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { siteFor } from '../../../../../tests/support/media';
 import { allSent, newFirm, openApp, setOnline, startApp } from '../../../../../tests/support/phone';
 import { Directory, Paths, pathOf, root } from '../../../../../tests/support/phone-files';
@@ -72,6 +73,38 @@ test('a photo taken offline is handed in after an update moved the documents and
   await waitFor(() => expect(readdirSync(`${pathOf(moved)}/media`)).toEqual([]));
   const takenAt = new Date(2024, 4, 6, 7, 8, 9).toISOString();
   expect(await photosOnServer(admin)).toMatchObject([{ state: 'stored', width: 2048, height: 1536, takenAt }]);
+});
+
+test('a photo is opened and drawn on', async () => {
+  const { admin } = await openPhotos(true);
+  await press('Take photo');
+  await press(/^Photo of/);
+  await press('Draw');
+  await screen.findByRole('button', { name: 'Done' });
+  fireEvent(screen.getAllByTestId('fitted').at(-1), 'layout', { nativeEvent: { layout: { width: 512, height: 800 } } });
+  await screen.findByLabelText('Draw on the photo');
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('ink'), [
+      { x: 10, y: 10 },
+      { x: 600, y: 50 },
+    ]),
+  );
+  await press('Done');
+  await screen.findByText('Drawing saved');
+  await allSent();
+  expect(await admin.rows(photo)).toMatchObject([
+    {
+      strokes: [
+        {
+          ink: 'red',
+          points: [
+            [40, 40],
+            [2048, 200],
+          ],
+        },
+      ],
+    },
+  ]);
 });
 
 test('a denied camera explains itself, links to the settings and offers the library', async () => {

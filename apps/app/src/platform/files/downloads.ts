@@ -8,6 +8,8 @@ import { type Copy, type Entry, nameOf } from './shelf';
 import type { Transfer } from './transfers';
 
 const LINK_BATCH_MS = 20;
+// While a gallery scrolls, several rows share a request.
+const LINK_INTERVAL_MS = 300;
 
 export const COPIES: Record<Variant, Copy[]> = { full: ['own', 'full'], thumbnail: ['thumbnail', 'own', 'full'] };
 
@@ -35,10 +37,16 @@ export type Obtain = ReturnType<typeof createDownloads>;
 
 /** Gives a function that finds a file on the shelf or puts it there. It gives nothing for one that has not arrived. */
 export function createDownloads({ client, shelf, transfers }: FileParts) {
+  let askedAtMs = 0;
+  function askSoon(ask: () => void): void {
+    const waitMs = Date.now() - askedAtMs < LINK_INTERVAL_MS ? LINK_INTERVAL_MS : LINK_BATCH_MS;
+    askedAtMs = Date.now() + waitMs;
+    setTimeout(ask, waitMs);
+  }
   const links = new DataLoader(
     async (files: readonly (RecordFile & { variant: Variant })[]) =>
       (await client.call(linkMedia, { files: [...files] })).paths,
-    { cache: false, maxBatchSize: LINKS_MAX, batchScheduleFn: (send) => setTimeout(send, LINK_BATCH_MS) },
+    { cache: false, maxBatchSize: LINKS_MAX, batchScheduleFn: askSoon },
   );
   // A browser has six connections to a server, and sync must always find one free.
   const lanes = { full: pLimit(2), thumbnail: pLimit(2) };
