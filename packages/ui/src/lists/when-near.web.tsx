@@ -1,36 +1,53 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 const NEAR = { rootMargin: '800px', scrollMargin: '800px' };
+// A browser checks every watched box on each frame, so rows are watched in runs.
+const RUN_LENGTH = 20;
+
+const runOf = (index: number) => Math.floor(index / RUN_LENGTH);
 
 interface WhenNearProps {
-  estimatedHeight: number;
-  /** Draws it wherever it is, as for a row that is about to take the focus. */
-  atOnce: boolean;
-  children: ReactNode;
+  estimatedRowHeight: number;
+  /** Draws this row wherever it is, as when it is about to take the focus. */
+  wantedIndex?: number;
+  /** The rows, each with a key. */
+  children: ReactElement[];
 }
 
 /**
- * A row of a long list that cannot be recycled, because it keeps typed text or its place for Tab.
- * A browser builds it once it comes near the window, and lays it out only while it is there.
+ * The rows of a long list that cannot be recycled, because they keep typed text or their place for Tab.
+ * A browser builds them once they come near the window, and lays them out only while they are there.
  */
-export function WhenNear({ estimatedHeight, atOnce, children }: WhenNearProps) {
+export function WhenNear({ estimatedRowHeight, wantedIndex = 0, children }: WhenNearProps) {
+  const [built, setBuilt] = useState([0]);
+  const [build] = useState(() => (run: number) => setBuilt((runs) => [...runs, run]));
+  if (!built.includes(runOf(wantedIndex))) build(runOf(wantedIndex));
+
+  const skippable = { contentVisibility: 'auto', containIntrinsicHeight: `auto ${estimatedRowHeight}px` } as const;
+  // One flat list, so that a row that moves into another run keeps its state.
+  const rows = children.map((row, index) => {
+    const run = runOf(index);
+    if (built.includes(run)) {
+      return (
+        <div key={row.key} style={run === 0 || index === wantedIndex ? undefined : skippable}>
+          {row}
+        </div>
+      );
+    }
+    const height = Math.min(RUN_LENGTH, children.length - index) * estimatedRowHeight;
+    return index % RUN_LENGTH === 0 && <Gap key={run} run={run} height={height} onNear={build} />;
+  });
+  return <>{rows}</>;
+}
+
+function Gap({ run, height, onNear }: { run: number; height: number; onNear(run: number): void }) {
   const box = useRef<HTMLDivElement>(null);
-  const [built, setBuilt] = useState(atOnce);
-  if (atOnce && !built) setBuilt(true);
-
   useEffect(() => {
-    if (built || !box.current) return;
     const observer = new IntersectionObserver((entries) => {
-      if (entries.some(({ isIntersecting }) => isIntersecting)) setBuilt(true);
+      if (entries.some(({ isIntersecting }) => isIntersecting)) onNear(run);
     }, NEAR);
-    observer.observe(box.current);
+    if (box.current) observer.observe(box.current);
     return () => observer.disconnect();
-  }, [built]);
-
-  const skippable = { contentVisibility: 'auto', containIntrinsicHeight: `auto ${estimatedHeight}px` } as const;
-  return (
-    <div ref={box} style={atOnce ? undefined : built ? skippable : { height: estimatedHeight }}>
-      {built && children}
-    </div>
-  );
+  }, [run, onNear]);
+  return <div ref={box} style={{ height }} />;
 }

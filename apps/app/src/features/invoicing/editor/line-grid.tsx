@@ -13,12 +13,13 @@ import type { Editing } from './use-editing';
 import { useFocusAt } from './use-focus-at';
 
 const COLUMNS = ['position', 'description', 'quantity', 'unit', 'price', 'tax', 'total'] as const;
-const FIRST_ROWS = 20;
 const FIGURES: readonly string[] = ['quantity', 'price', 'total'];
 
 export function LineGrid({ editing }: { editing: Editing }) {
   const t = useTexts(texts);
   const styles = useStyles();
+  const { size } = useTheme();
+  const lines = linePropsOf(editing);
   const labels = WORDS[useLanguage().language].columns;
   return (
     <View role="table" aria-label={t('lines')}>
@@ -37,22 +38,16 @@ export function LineGrid({ editing }: { editing: Editing }) {
         ))}
         <View style={styles.menu} />
       </View>
-      {linePropsOf(editing).map((props, index) => (
-        <LazyRow key={props.line.id} isEarly={index < FIRST_ROWS} {...props} />
-      ))}
+      <WhenNear estimatedRowHeight={size.row + 1} wantedIndex={lines.findIndex(({ spot }) => spot)}>
+        {lines.map((props) => (
+          <GridRow key={props.line.id} {...props} />
+        ))}
+      </WhenNear>
     </View>
   );
 }
 
-const LazyRow = memo(function LazyRow({ isEarly, ...props }: LineProps & { isEarly: boolean }) {
-  return (
-    <WhenNear estimatedHeight={useTheme().size.row + 1} atOnce={isEarly || props.spot !== undefined}>
-      <GridRow {...props} />
-    </WhenNear>
-  );
-});
-
-function GridRow(props: LineProps) {
+const GridRow = memo(function GridRow(props: LineProps) {
   const { line, position, total, actions, spot } = props;
   const t = useTexts(texts);
   const styles = useStyles();
@@ -113,7 +108,7 @@ function GridRow(props: LineProps) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ color, size }) => ({
   row: { flexDirection: 'row', paddingVertical: space(0.5), borderBottomWidth: 1, borderColor: color.line },

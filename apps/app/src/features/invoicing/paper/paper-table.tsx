@@ -6,8 +6,6 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 import type { Sheet } from './sheet';
 
-const FIRST_ROWS = 30;
-
 export function PaperTable({ printable: { columns, rows, sums }, sheet }: { printable: Printable; sheet: Sheet }) {
   const { isOffice } = useTheme();
   const showsTax = columns.some(({ key }) => key === 'tax');
@@ -21,15 +19,11 @@ export function PaperTable({ printable: { columns, rows, sums }, sheet }: { prin
           </Text>
         ))}
       </View>
-      {rows.map(({ id, carried: _carried, details, ...cells }, index) => (
-        <WhenNear
-          key={id}
-          estimatedHeight={sheet.body.lineHeight + 2 * sheet.row.paddingVertical}
-          atOnce={index < FIRST_ROWS}
-        >
-          <PaperRow {...cells} details={details.join('\n')} showsTax={showsTax} sheet={sheet} />
-        </WhenNear>
-      ))}
+      <WhenNear estimatedRowHeight={sheet.body.lineHeight + 2 * sheet.row.paddingVertical}>
+        {rows.map(({ id, carried: _carried, details, ...cells }) => (
+          <PaperRow key={id} {...cells} details={details.join('\n')} showsTax={showsTax} sheet={sheet} />
+        ))}
+      </WhenNear>
       <View style={sheet.sums}>
         {sums.map(({ label, value, strong }) => (
           <View key={label} style={[sheet.pair, strong && sheet.grandTotal]}>
