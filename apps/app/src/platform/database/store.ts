@@ -1,6 +1,6 @@
 import { appSchema, Database, Model, Q, tableSchema } from '@nozbe/watermelondb';
 import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
-import type { Entity, Row } from '@trades/kernel';
+import { columnName, type Entity, type Row } from '@trades/kernel';
 import { DEVICE_ENTITIES, type DeviceStore, type Query, type StoredRow } from '@trades/sync/device';
 import { sqliteAdapter } from './adapter';
 import { columnsOf, toRow } from './columns';
@@ -15,6 +15,11 @@ export interface Store extends DeviceStore {
     fields: readonly Field[],
     where?: Query<E>['where'],
   ): Promise<Pick<Row<E>, Field | 'id'>[]>;
+  /** The ids of the rows whose `total` differs, in cents, from the sum of the parts that refer to them `by` a field. */
+  unbalanced<E extends Entity, P extends Entity>(
+    rows: { entity: E; total: keyof Row<E> & string; where: Query<E>['where'] },
+    parts: { entity: P; amount: keyof Row<P> & string; by: keyof Row<P> & string },
+  ): Promise<string[]>;
   count<E extends Entity>(entity: E, where?: Query<E>['where']): Promise<number>;
   /**
    * `listener` is told the names of the entities that each write changed. The write waits for it, so
@@ -59,6 +64,16 @@ export async function openStore(driver: SqliteDriver, ownEntities: readonly Enti
       const sql = `select "id", ${columns.map(({ name }) => `"${name}"`)} from (${wholeRows})`;
       const raws = await database.get(entity.name).query(Q.unsafeSqlQuery(sql)).unsafeFetchRaw();
       return raws.map((raw) => toRow(columns, raw) as StoredRow<typeof entity>);
+    },
+
+    async unbalanced({ entity, total, where }, parts) {
+      // Exact, since a decimal field has at most twelve digits before its point.
+      const cents = (name: string) => `cast(round("${columnName(name)}" * 100) as integer)`;
+      const [rows] = encodeQuery(find(entity, { where }).serialize());
+      const sql = `select "id" from (${rows}) as whole where ${cents(total)} <> (
+        select coalesce(sum(${cents(parts.amount)}), 0) from "${parts.entity.name}"
+        where "${columnName(parts.by)}" = whole."id")`;
+      return (await database.get(entity.name).query(Q.unsafeSqlQuery(sql)).unsafeFetchRaw()).map(({ id }) => id);
     },
 
     count: (entity, where) => find(entity, { where }).fetchCount(),

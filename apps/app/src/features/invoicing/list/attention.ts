@@ -1,13 +1,14 @@
 import { delivery, TROUBLED } from '@trades/domain/deliveries/delivery';
 import { useRows } from '../../../platform/database/hooks';
+import { useSyncState } from '../../../platform/session/device-context';
 import { useToday } from '../../../platform/session/use-today';
 import { type Summary, useSummaries } from './use-summaries';
 
 /** The oldest first. */
 export function useOverdueInvoices(): Summary[] | undefined {
-  return useSummaries({ kind: { not: 'quote' }, dueDate: { lt: useToday() } })
-    ?.filter(({ state }) => state === 'overdue')
-    .reverse();
+  const late = useSummaries({ kind: { not: 'quote' }, dueDate: { lt: useToday() } }, { unsettledOnly: true });
+  // An invoice whose payments are still to be downloaded would look overdue.
+  return useSyncState().download ? [] : late?.filter(({ state }) => state === 'overdue').reverse();
 }
 
 /** The documents whose latest mail is retrying, failed or unconfirmed. One that was paid or answered did arrive. */

@@ -68,12 +68,19 @@ async function readSummaries(store: Store, where: Where, today: string) {
     .sort((a, b) => (a.recency < b.recency ? 1 : -1));
 }
 
+const unsettledIds = (store: Store, where: Where) =>
+  store.unbalanced(
+    { entity: document, total: 'gross', where },
+    { entity: settlement, amount: 'amount', by: 'documentId' },
+  );
+
 /** What a list shows of the matching documents, drafts first and then the newest. It reads no snapshot. */
-export function useSummaries(where: Where): Summary[] | undefined {
+export function useSummaries(where: Where, { unsettledOnly = false } = {}): Summary[] | undefined {
   const today = useToday();
   return useRead(
     [document, customer, project, settlement, delivery, documentLine],
-    ['summaries', where, today],
-    (store) => readSummaries(store, where, today),
+    ['summaries', where, unsettledOnly, today],
+    async (store) =>
+      readSummaries(store, unsettledOnly ? { id: { in: await unsettledIds(store, where) } } : where, today),
   );
 }
