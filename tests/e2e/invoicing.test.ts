@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { saveSmtp } from '@trades/domain/company/api';
 import { customer } from '@trades/domain/customers/customer';
+import { assignNumber, reviewDocument } from '@trades/domain/invoicing/api';
 import { document } from '@trades/domain/invoicing/document';
 import { documentLine, inOrder } from '@trades/domain/invoicing/line';
 import { project } from '@trades/domain/projects/project';
@@ -174,4 +175,33 @@ test('a printed quote is accepted, billed with approved hours under the firm’s
   await page.getByRole('row', { name: /RE-\d{4}-0120 Anna Huber.*Paid.*420.71/ }).waitFor();
   await page.getByRole('radio', { name: 'Unpaid' }).click();
   await editor.button('Show all').waitFor();
+});
+
+test('a draft is printed, copied with its last key, declined once issued, and deleted', async () => {
+  const { page, context, admin, editor, path } = await openDraft({ kind: 'quote' });
+  const current = page.getByRole('navigation').locator('[aria-current=page]');
+  expect(await current.innerText()).toBe('Quotes');
+
+  await editor.cell(1, 'Description').fill('Decke');
+  const shown = context.waitForEvent('response', (response) => response.url().includes('/files/drafts/'));
+  await editor.choose('More actions', /PDF/);
+  expect((await readPdf(await (await fetch((await shown).url())).arrayBuffer())).text).toMatch(/Entwurf.*Decke/);
+  await page.bringToFront();
+
+  await editor.cell(1, 'Description').fill('Decke und Wand');
+  await editor.choose('More actions', 'Copy as a new quote');
+  await page.waitForURL(({ pathname }) => pathname !== path);
+  await eventually(async () => expect(await editor.descriptions()).toEqual(['Decke und Wand']));
+  await editor.choose('More actions', 'Delete draft');
+  await editor.button('Delete draft').click();
+  await page.getByRole('row', { name: /Anna Huber.*Draft/ }).click();
+  await eventually(async () => expect(await storedLines(admin)).toEqual([['Decke und Wand', '10', '25.00']]));
+
+  const id = path.split('/').at(-1);
+  await admin.call(assignNumber, { id, contentHash: (await admin.call(reviewDocument, { id })).contentHash });
+  await editor.button('Mark as accepted').waitFor();
+  await editor.choose('More actions', 'Mark as declined');
+  await eventually(async () => expect(await admin.rows(document)).toMatchObject([{ status: 'declined' }]));
+  await page.getByRole('link', { name: 'Invoices' }).click();
+  await page.getByText('No invoices yet').waitFor();
 });

@@ -9,12 +9,14 @@ import { useDevice } from '../../platform/session/device-context';
 import { documentPath, type ListKind } from './paths';
 import { texts } from './texts';
 
-export function useCopyItems({ document, lines }: Draft): MenuItem[] {
+/** `save` stores what is still being typed, since the copy is made of the stored rows. */
+export function useCopyItems({ document, lines }: Draft, save?: () => Promise<void>): MenuItem[] {
   const t = useTexts(texts);
   const act = useAction();
   const device = useDevice();
 
   async function copy(kind: ListKind) {
+    await save?.();
     const id = device.newId();
     await device.run(copyDocument, { id, kind, originalId: document.id, lineIds: lines.map((line) => line.id) });
     router.push(documentPath(id));

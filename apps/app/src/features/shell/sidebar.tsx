@@ -1,7 +1,6 @@
 import { user } from '@trades/domain/team/user';
 import { isAdmin } from '@trades/kernel';
 import { Avatar, Icon, makeStyles, Stack, space, Text, Touchable } from '@trades/ui';
-import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,12 +11,13 @@ import { UnreadMessages } from '../chat/unread';
 import { EVERYDAY, isWithin, MORE, OFFICE_GROUPS } from './places';
 import { SyncChip } from './sync-chip';
 import { texts } from './texts';
+import { usePlace } from './use-place';
 
 export function Sidebar({ clock }: { clock?: ReactNode }) {
   const t = useTexts(texts);
   const styles = useStyles();
   const actor = useActor();
-  const path = usePathname();
+  const path = usePlace();
   const { bottom } = useSafeAreaInsets();
   const userName = useRow(user, actor.userId)?.name ?? '';
   const groups = isAdmin(actor) ? [EVERYDAY, ...OFFICE_GROUPS] : [EVERYDAY];

@@ -50,7 +50,7 @@ export function EditorScreen({ stored, edits, notices }: { stored: Draft; edits:
   const editing = useEditing(stored, edits);
   const { id, kind } = stored.document;
   const pdf = usePdf(id);
-  const copyItems = useCopyItems(editing.draft);
+  const copyItems = useCopyItems(editing.draft, edits.save);
   const fitsBoth = useWindowDimensions().width >= BOTH_WIDTH_MIN;
   const [preview, setPreview] = useUrlState('preview', fitsBoth ? 'on' : 'off', ['on', 'off']);
   const [dialog, setDialog] = useState<'send' | 'delete'>();
