@@ -92,6 +92,7 @@ create table deliveries (
   like synced_row including all,
   document_id uuid,
   report_id uuid,
+  signature_id uuid,
   content_hash text,
   recipient text not null,
   requested_at timestamptz not null,
@@ -103,8 +104,10 @@ create table deliveries (
   in_flight boolean not null,
   foreign key (company_id, document_id) references documents initially deferred,
   foreign key (company_id, report_id) references reports initially deferred,
-  constraint of_one_thing check (num_nonnulls(document_id, report_id) = 1)
+  foreign key (company_id, signature_id) references signatures initially deferred,
+  constraint of_one_thing check (num_nonnulls(document_id, report_id, signature_id) = 1)
 );
 create index on deliveries (company_id, document_id);
 create index on deliveries (company_id, report_id);
+create index on deliveries (company_id, signature_id);
 create index on deliveries (company_id, state);

@@ -1,4 +1,5 @@
 import { absencesFeature } from './features/absences/feature';
+import { acceptanceFeature } from './features/acceptance/feature';
 import { accountsFeature } from './features/accounts/feature';
 import { chatFeature } from './features/chat/feature';
 import { companyFeature } from './features/company/feature';
@@ -28,6 +29,7 @@ export const FEATURES: Feature[] = [
   measurementsFeature,
   reportsFeature,
   invoicingFeature,
+  acceptanceFeature,
   deliveriesFeature,
   mediaFeature,
   notificationsFeature,

@@ -1,5 +1,6 @@
 import type { Model } from '@trades/kernel';
 import { absences } from './absences/model';
+import { acceptances } from './acceptance/model';
 import { chat } from './chat/model';
 import { company } from './company/company';
 import { customer } from './customers/customer';
@@ -40,6 +41,7 @@ export const model: Model = {
     ...chat.entities,
     ...invoicing.entities,
     notification,
+    ...acceptances.entities,
   ],
   commands: [
     changeMember,
@@ -50,5 +52,6 @@ export const model: Model = {
     ...chat.commands,
     ...invoicing.commands,
     markNotificationsRead,
+    ...acceptances.commands,
   ],
 };

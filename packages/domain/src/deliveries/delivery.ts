@@ -1,11 +1,12 @@
 import { entity, field, initially, optional, type Row } from '@trades/kernel';
 import { emailAddress } from '../company/contact';
 
-/** One mailing of an issued document or of a final report. */
+/** One mailing of an issued document, of a final report, or of the confirmation of a signature under a quote. */
 export const delivery = entity('deliveries', {
   fields: {
     documentId: optional(field.ref('documents', 'archive')),
     reportId: optional(field.ref('reports', 'archive')),
+    signatureId: optional(field.ref('signatures', 'archive')),
     /** Of the report as its sender saw it. An issued document cannot change. */
     contentHash: optional(field.name(64)),
     recipient: field.format(emailAddress),
@@ -33,8 +34,8 @@ export const AWAITING_FILES = { state: 'queued', cause: 'delivery.awaitingFiles'
 export const TROUBLED = ['retrying', 'failed', 'unknown'] as const;
 
 /** Finds the mailings of the same thing to the same address. */
-export const sameMailAs = ({ documentId, reportId, recipient }: Partial<Delivery>) =>
-  reportId ? { reportId, recipient } : { documentId, recipient };
+export const sameMailAs = ({ documentId, reportId, signatureId, recipient }: Partial<Delivery>) =>
+  reportId ? { reportId, recipient } : signatureId ? { signatureId, recipient } : { documentId, recipient };
 
 /** The one whose state a document or a report shows: a later mailing settles an earlier failure. */
 export const latestDelivery = <Mailing extends Pick<Delivery, 'id' | 'requestedAt'>>(

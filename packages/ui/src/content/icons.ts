@@ -54,6 +54,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
+import Signature from 'lucide-react-native/icons/signature';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
@@ -118,6 +119,7 @@ export const ICONS = {
   send: Send,
   sent: CloudCheck,
   show: Eye,
+  signature: Signature,
   signOut: LogOut,
   stop: Square,
   task: ListChecks,

@@ -12,20 +12,21 @@ import { texts } from './texts';
 const schema = delivery.schema.pick({ recipient: true });
 
 interface DeliveriesProps {
+  title?: string;
   /** Newest first. */
   deliveries: Delivery[];
   customerEmail: string | null;
   onSend(recipient: string): Promise<unknown>;
 }
 
-export function Deliveries({ deliveries, customerEmail, onSend }: DeliveriesProps) {
+export function Deliveries({ title, deliveries, customerEmail, onSend }: DeliveriesProps) {
   const t = useTexts(texts);
   const [sending, setSending] = useState(false);
   const { mailReady } = useCompany();
   const label = t(deliveries.length > 0 ? 'sendAgain' : 'sendByMail');
   return (
     <Section
-      title={t('mail')}
+      title={title ?? t('mail')}
       action={mailReady && <Button label={label} icon="send" variant="quiet" onPress={() => setSending(true)} />}
     >
       {deliveries.map((each) => (

@@ -1,3 +1,4 @@
+import { sendConfirmation } from '@trades/domain/acceptance/send';
 import { delivery } from '@trades/domain/deliveries/delivery';
 import { sendDocument } from '@trades/domain/invoicing/send';
 import { sendReport } from '@trades/domain/reports/send';
@@ -8,6 +9,7 @@ const texts = defineTexts({
   en: {
     'document.send': 'Document to be mailed',
     'report.send': 'Report to be mailed',
+    'acceptance.send': 'Order confirmation to be mailed',
     'field.recipient': 'To',
     'field.documentId': 'Document',
     'field.reportId': 'Report',
@@ -15,6 +17,7 @@ const texts = defineTexts({
   de: {
     'document.send': 'Beleg zum Versenden',
     'report.send': 'Bericht zum Versenden',
+    'acceptance.send': 'Auftragsbestätigung zum Versenden',
     'field.recipient': 'An',
     'field.documentId': 'Beleg',
     'field.reportId': 'Bericht',
@@ -22,5 +25,11 @@ const texts = defineTexts({
 });
 
 export const syncTopics = [
-  topic({ entity: delivery, commands: [sendDocument, sendReport], texts, namedBy: ['documentId', 'reportId'] }),
+  topic({
+    entity: delivery,
+    commands: [sendDocument, sendReport, sendConfirmation],
+    texts,
+    unspoken: ['signatureId'],
+    namedBy: ['documentId', 'reportId'],
+  }),
 ];

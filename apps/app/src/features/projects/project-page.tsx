@@ -8,6 +8,7 @@ import { useRow } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { useUrlState } from '../../platform/navigation/url-state';
 import { useActor } from '../../platform/session/device-context';
+import { RequestList } from '../acceptance/request-list';
 import { ProjectChat } from '../chat/project-chat';
 import { UnreadMessages } from '../chat/unread';
 import { DocumentList } from '../invoicing/list/document-list';
@@ -74,6 +75,7 @@ export function ProjectPage({ id, listHref }: { id: string; listHref: string }) 
   const header = (
     <Stack gap={isOffice ? 8 : 6}>
       <ProjectSummary row={row} customer={client} />
+      <RequestList projectId={id} />
       {tabBar}
     </Stack>
   );

@@ -2,6 +2,7 @@ import type { Language } from '@trades/domain/company/contact';
 import { refusals as general } from '../../platform/language/refusals';
 import { defineTexts } from '../../platform/language/texts';
 import { refusals as absences } from '../absences/refusals';
+import { refusals as acceptance } from '../acceptance/refusals';
 import { refusals as accounts } from '../accounts/refusals';
 import { refusals as chat } from '../chat/refusals';
 import { refusals as company } from '../company/refusals';
@@ -23,6 +24,7 @@ const FEATURES = [
   chat,
   company,
   invoicing,
+  acceptance,
   measurements,
   media,
   planning,

@@ -1,5 +1,6 @@
 import type { Operation } from '@trades/sync/protocol';
 import { syncTopics as absences } from '../absences/sync-topics';
+import { syncTopics as acceptance } from '../acceptance/sync-topics';
 import { syncTopics as chat } from '../chat/sync-topics';
 import { syncTopics as company } from '../company/sync-topics';
 import { syncTopics as customers } from '../customers/sync-topics';
@@ -20,6 +21,7 @@ const TOPICS = [
   customers,
   deliveries,
   invoicing,
+  acceptance,
   measurements,
   media,
   planning,

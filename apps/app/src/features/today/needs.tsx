@@ -9,6 +9,7 @@ import { useFormat, useTexts } from '../../platform/language';
 import { useCompany } from '../../platform/session/device-context';
 import { texts as absenceTexts } from '../absences/texts';
 import { useWaitingAbsences } from '../absences/use-leave';
+import { useAcceptanceNeeds } from '../acceptance/needs';
 import { DeliveryStatus } from '../deliveries/delivery-status';
 import { useOverdueInvoices, useTroubledMail } from '../invoicing/list/attention';
 import { documentPath } from '../invoicing/paths';
@@ -88,8 +89,10 @@ function useBillingNeeds(): (Need | false)[] | undefined {
   const format = useFormat();
   const overdue = useOverdueInvoices();
   const troubled = useTroubledMail();
-  if (!overdue || !troubled) return undefined;
+  const signed = useAcceptanceNeeds();
+  if (!overdue || !troubled || !signed) return undefined;
   return [
+    ...signed,
     overdue.length > 0 && {
       id: 'overdue',
       leading: <Icon name="invoice" color="problem" />,

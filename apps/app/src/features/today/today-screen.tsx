@@ -5,6 +5,7 @@ import { useCount } from '../../platform/database/hooks';
 import { useFormat, useTexts } from '../../platform/language';
 import { useActor, useSyncState } from '../../platform/session/device-context';
 import { useToday } from '../../platform/session/use-today';
+import { RequestList } from '../acceptance/request-list';
 import { ClockButton } from '../time/clock-button';
 import { ClockCard } from '../time/clock-card';
 import { AtWork } from './at-work';
@@ -35,6 +36,7 @@ function ForWorker({ today }: { today: string }) {
       <Stack gap={GAP}>
         <ClockCard />
         <OwnPlan today={today} />
+        <RequestList />
       </Stack>
       <Stack gap={GAP}>
         <OpenTasks today={today} assigneeId={userId} />
@@ -63,6 +65,7 @@ function ForOffice({ today }: { today: string }) {
           <ClockCard />
         </Section>
         <AtWork hideEmpty={isNew} />
+        <RequestList />
       </Stack>
     </Columns>
   );

@@ -3,13 +3,15 @@ import { type Delivery, delivery, sameMailAs } from '@trades/domain/deliveries/d
 import type { Reader, Transaction } from '@trades/kernel';
 import type { Services } from '../../platform/feature';
 import { handleJob, type JobHandler } from '../../platform/jobs';
+import { confirmationLetter } from '../acceptance/confirmation';
 import { documentLetter } from '../invoicing/letter';
 import { reportLetter } from '../reports/letter';
 import { ATTEMPTS_MAX, DELIVER, type Letter, type Outcome, UNCONFIRMED } from './queue';
 
 const STATES = { temporary: 'retrying', permanent: 'failed', unknown: 'unknown' } as const;
 
-const subjectIdOf = ({ documentId, reportId }: Delivery) => (documentId ?? reportId) as string;
+const subjectIdOf = ({ documentId, reportId, signatureId }: Delivery) =>
+  (documentId ?? reportId ?? signatureId) as string;
 
 /** Committed before the mail goes out, so that a crash cannot lead to a second copy. */
 async function startAttempt(tx: Transaction, id: string, now: string): Promise<Delivery | undefined> {
@@ -22,7 +24,7 @@ async function startAttempt(tx: Transaction, id: string, now: string): Promise<D
 
 async function send(services: Services, companyId: string, mailing: Delivery): Promise<Outcome> {
   const { sync, mail, log } = services;
-  const compose = mailing.reportId ? reportLetter : documentLetter;
+  const compose = mailing.reportId ? reportLetter : mailing.signatureId ? confirmationLetter : documentLetter;
   const letter = await compose(services, companyId, subjectIdOf(mailing), mailing.contentHash).catch((err): Outcome => {
     log.error({ err }, 'A PDF that is to be mailed is unreadable');
     return { state: 'retrying', cause: 'delivery.pdfUnreadable', answer: '' };

@@ -15,6 +15,8 @@ import { useAction } from '../../../platform/forms';
 import { useFormat, useLanguage, useTexts } from '../../../platform/language';
 import { useDevice, useSyncState } from '../../../platform/session/device-context';
 import { useToday } from '../../../platform/session/use-today';
+import { AskForSignature } from '../../acceptance/ask-for-signature';
+import { QuoteSignatures } from '../../acceptance/quote-signatures';
 import { Deliveries } from '../../deliveries/deliveries';
 import { PaperScreen } from '../paper/paper-screen';
 import { documentPath, listKindOf } from '../paths';
@@ -118,6 +120,8 @@ export function IssuedScreen({ draft, notices }: { draft: Draft; notices: ReactN
           { label: t('invoice'), value: linkTo(history.invoice) },
         ]}
       />
+      <QuoteSignatures draft={draft} />
+      {issued && row.kind === 'quote' && (state === 'open' || state === 'sent') && <AskForSignature quote={row} />}
       {issued && (
         <Deliveries
           deliveries={history.deliveries}

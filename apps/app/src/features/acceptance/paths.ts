@@ -1,0 +1,1 @@
+export const requestPath = (id?: string): string => `/acceptances/${id}`;

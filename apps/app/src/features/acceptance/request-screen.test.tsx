@@ -1,0 +1,40 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { customer } from '@trades/domain/customers/customer';
+import { document } from '@trades/domain/invoicing/document';
+import { signature } from '@trades/domain/signatures/signature';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { askForSignature, quoteFor } from '../../../../../tests/support/acceptance';
+import { HOUSE_OWNER } from '../../../../../tests/support/drafts';
+import { allSent, newFirm, openApp, setOnline } from '../../../../../tests/support/phone';
+
+jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => {
+  const onePixel = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
+  return { default: { toDataURL: (_view, _options, done) => done(onePixel) } };
+});
+
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+
+test('offline, a consumer reads the notice in their own language, asks for an early start and signs', async () => {
+  const { admin, worker } = await newFirm();
+  const { quoteId } = await quoteFor(admin, worker, await admin.create(customer, HOUSE_OWNER));
+  await askForSignature(admin, quoteId);
+  await openApp(worker);
+  await setOnline(false);
+
+  await press(/Quote AN-/, 'link');
+  await press('Hand to the customer');
+  await screen.findByText('Widerrufsbelehrung');
+  await press(/Ich verlange ausdrücklich/, 'checkbox');
+  fireEvent.changeText(screen.getByLabelText('Your name'), 'Anna Huber');
+  await press('Continue to signature');
+  fireEvent(await screen.findByTestId('fitted'), 'layout', { nativeEvent: { layout: { width: 360, height: 500 } } });
+  const stroke = [20, 120, 220].map((x) => ({ x, y: 60 }));
+  await act(async () => fireGestureHandler(getByGestureTestId('ink'), stroke));
+  await press('Sign');
+  await screen.findByText('Expressly asked for');
+
+  await setOnline(true);
+  await allSent();
+  expect(await admin.rows(document)).toMatchObject([{ status: 'accepted' }]);
+  expect(await admin.rows(signature)).toMatchObject([{ signerName: 'Anna Huber', shown: { wantsEarlyStart: true } }]);
+});
