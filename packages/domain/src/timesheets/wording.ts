@@ -2,7 +2,7 @@ import { absenceName } from '../absences/words';
 import { dateIn, timeIn } from '../calendar/zone';
 import { present } from '../invoicing/print/voice';
 import { type Formats, hoursAndMinutes, type Place } from '../locale/format';
-import { type Shift, workedMinutes } from '../time/shift';
+import { type Shift, sameShift, workedMinutes } from '../time/shift';
 import type { TimeEntry } from '../time/time-entry';
 import { isRecordedLate, type SheetDay, type Timesheet } from './timesheet';
 import { WORDS } from './words';
@@ -31,6 +31,9 @@ export function figureText(figure: Figure, minutes: number | null | undefined): 
   return (minutes > 0 && SIGNED.includes(figure) ? '+' : '') + hoursAndMinutes(minutes);
 }
 
+const earlierTimes = (entry: TimeEntry) =>
+  entry.revisions.filter((was, index) => !sameShift(was, entry.revisions[index + 1] ?? entry));
+
 /** `nameOf` knows people and projects by their ids. */
 export function wordingOf(
   { language, timeZone }: Pick<Place, 'language' | 'timeZone'>,
@@ -52,7 +55,7 @@ export function wordingOf(
     remarks: present(
       entry.status === 'rejected' && words.notCounted,
       entry.recordedAt && isRecordedLate(entry, timeZone) && words.recordedLate(dateOf(entry.recordedAt)),
-      ...entry.revisions.map((was) =>
+      ...earlierTimes(entry).map((was) =>
         words.corrected(dateOf(was.changedAt), nameOf(was.changedBy) ?? '', shiftOf(was)),
       ),
     ),

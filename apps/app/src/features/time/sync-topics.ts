@@ -1,9 +1,6 @@
-import { endBreak, startBreak } from '@trades/domain/time/breaks';
-import { clockIn, clockOut } from '@trades/domain/time/clock';
+import { clockOut } from '@trades/domain/time/clock';
 import { decideCorrection, timeCorrection } from '@trades/domain/time/correction';
-import { approveTime, rejectTime, reopenTime } from '@trades/domain/time/decide';
-import { deleteTime, restoreTime } from '@trades/domain/time/deletion';
-import { enterTime } from '@trades/domain/time/enter';
+import { time } from '@trades/domain/time/model';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { defineTexts } from '../../platform/language/texts';
 import { topic } from '../sync/topic';
@@ -79,18 +76,7 @@ const correctionTexts = defineTexts({
 export const syncTopics = [
   topic({
     entity: timeEntry,
-    commands: [
-      clockIn,
-      clockOut,
-      startBreak,
-      endBreak,
-      enterTime,
-      deleteTime,
-      restoreTime,
-      approveTime,
-      rejectTime,
-      reopenTime,
-    ],
+    commands: time.commands.filter((command) => command !== decideCorrection),
     texts: entryTexts,
     namedBy: ['userId', 'startedAt', 'projectId'],
     href: ({ id }) => `/time?entry=${id}`,
