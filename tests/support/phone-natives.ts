@@ -70,3 +70,5 @@ jest.mock('expo-network', () => {
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
+globalThis.expo.modules.AudioStudio = require('./phone-audio').audioStudio;
+jest.mock('expo-audio', () => require('./phone-audio').expoAudio);

@@ -19,6 +19,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -42,8 +43,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import Minus from 'lucide-react-native/icons/minus';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Play from 'lucide-react-native/icons/play';
@@ -102,9 +106,12 @@ export const ICONS = {
   lock: Lock,
   mail: Mail,
   measure: Ruler,
+  microphone: Mic,
+  microphoneOff: MicOff,
   minus: Minus,
   more: Ellipsis,
   offline: CloudOff,
+  pause: Pause,
   payment: Banknote,
   phone: Phone,
   photos: Images,
@@ -114,6 +121,7 @@ export const ICONS = {
   project: Folder,
   quote: FileText,
   rejected: CircleX,
+  report: ClipboardList,
   retry: RefreshCw,
   search: Search,
   send: Send,

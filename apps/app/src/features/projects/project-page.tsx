@@ -17,6 +17,8 @@ import { AddPhotos } from '../media/add-photos';
 import { AttachFiles, ProjectAttachments } from '../media/project-attachments';
 import { ProjectPhotos } from '../media/project-photos';
 import { ProjectCrew } from '../planning/project-crew';
+import { ProjectReports } from '../reports/project-reports';
+import { VoiceReportButton } from '../reports/voice-report';
 import { MissingRecordScreen } from '../shell/dead-ends';
 import { ClockButton } from '../time/clock-button';
 import { ProjectHours } from '../time/project-hours';
@@ -30,6 +32,7 @@ import { texts } from './texts';
 const CREW_TABS = [
   { name: 'tasks', Panel: ProjectTasks },
   { name: 'chat', Filling: ProjectChat, Badge: UnreadMessages },
+  { name: 'reports', Panel: ProjectReports, Action: VoiceReportButton },
   { name: 'measurements', Panel: ProjectMeasurements },
   { name: 'photos', Scrolling: ProjectPhotos, Action: AddPhotos },
   { name: 'plans', Panel: ProjectAttachments, Action: AttachFiles },

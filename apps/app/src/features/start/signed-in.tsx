@@ -13,6 +13,7 @@ import {
   useSyncState,
 } from '../../platform/session/device-context';
 import { useSession } from '../../platform/session/session-context';
+import { RecoverRecordings } from '../reports/save-tape';
 import { Frame } from '../shell/frame';
 import { SignOutButton } from '../shell/sign-out-button';
 import { RunningClock } from '../time/running-clock';
@@ -30,6 +31,7 @@ export function SignedIn() {
       <QueryClientProvider client={running.queries}>
         <WithCompany>
           <Frame clock={<RunningClock />} />
+          <RecoverRecordings />
         </WithCompany>
       </QueryClientProvider>
     </DeviceContext>

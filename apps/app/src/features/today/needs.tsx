@@ -13,6 +13,7 @@ import { useAcceptanceNeeds } from '../acceptance/needs';
 import { DeliveryStatus } from '../deliveries/delivery-status';
 import { useOverdueInvoices, useTroubledMail } from '../invoicing/list/attention';
 import { documentPath } from '../invoicing/paths';
+import { useReportNeeds } from '../reports/needs';
 import { SomeRows } from '../shell/some-rows';
 import { useUserNames } from '../team/names';
 import { useReview } from '../time/approvals/review';
@@ -32,7 +33,9 @@ export function Needs({ hideEmpty }: { hideEmpty: boolean }) {
   const t = useTexts(texts);
   const ofTime = useTimeNeeds();
   const ofBilling = useBillingNeeds();
-  const needs = ofTime && ofBilling && [...ofTime, ...ofBilling].filter((need) => need !== false);
+  const ofReports = useReportNeeds();
+  const needs =
+    ofReports && ofTime && ofBilling && [...ofTime, ...ofReports, ...ofBilling].filter((need) => need !== false);
   if (hideEmpty && !needs?.length) return null;
   return (
     <Section title={t('needs')} flush>

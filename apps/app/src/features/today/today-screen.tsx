@@ -6,6 +6,7 @@ import { useFormat, useTexts } from '../../platform/language';
 import { useActor, useSyncState } from '../../platform/session/device-context';
 import { useToday } from '../../platform/session/use-today';
 import { RequestList } from '../acceptance/request-list';
+import { VoiceReport, VoiceReportButton } from '../reports/voice-report';
 import { ClockButton } from '../time/clock-button';
 import { ClockCard } from '../time/clock-card';
 import { AtWork } from './at-work';
@@ -22,9 +23,19 @@ export function TodayScreen() {
   const today = useToday();
   const Sections = isAdmin(useActor()) ? ForOffice : ForWorker;
   return (
-    <Screen title={t('today')} subtitle={useFormat().day(today)} mainAction={<ClockButton />}>
+    <Screen
+      title={t('today')}
+      subtitle={useFormat().day(today)}
+      mainAction={
+        <>
+          <VoiceReportButton />
+          <ClockButton />
+        </>
+      }
+    >
       <Sections today={today} />
       <UnsentCount />
+      <VoiceReport />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { Company } from '@trades/domain/company/company';
 import type { Actor } from '@trades/kernel';
 import type { Device, DeviceState } from '@trades/sync/device';
 import { createContext, useSyncExternalStore } from 'react';
+import type { Tapes } from '../audio/tapes';
 import type { Store } from '../database/store';
 import type { Files } from '../files/files';
 import type { Client } from '../server/client';
@@ -12,6 +13,7 @@ export interface OpenDevice {
   store: Store;
   client: Client;
   files: Files;
+  tapes: Tapes;
   syncNow(): void;
 }
 

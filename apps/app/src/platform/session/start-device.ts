@@ -5,6 +5,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { AppState } from 'react-native';
 import { v5, v7 } from 'uuid';
+import { openTapes } from '../audio/tapes';
 import { observeQueries } from '../database/query-cache';
 import { openStore } from '../database/store';
 import { startFiles } from '../files/files';
@@ -36,6 +37,7 @@ export async function startDevice({ server, companyId, userId, role }: StoredAcc
   const stopListening = listenForChanges(client, device, loop.nudge);
   const vault = openVault(accountKey);
   const files = startFiles({ device, store, client, vault });
+  const tapeVault = openVault(`${accountKey}-tapes`);
   function syncNow(): void {
     loop.nudge();
     files.nudge();
@@ -50,6 +52,7 @@ export async function startDevice({ server, companyId, userId, role }: StoredAcc
     store,
     queries,
     files,
+    tapes: openTapes(tapeVault),
     syncNow,
     /** With `forget`, the company's data leaves the device too, unless it holds work that exists nowhere else. */
     async stop({ forget }: { forget: boolean }): Promise<void> {
@@ -60,7 +63,8 @@ export async function startDevice({ server, companyId, userId, role }: StoredAcc
       await store.close();
       queries.clear();
       const { outbox, uploads } = device.getState();
-      if (!forget || outbox.length + uploads.length > 0) return;
+      if (!forget || outbox.length + uploads.length + (await tapeVault.list()).length > 0) return;
+      await tapeVault.destroy();
       await vault.destroy();
       await deleteDatabaseAsync(name);
     },

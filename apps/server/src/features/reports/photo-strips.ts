@@ -8,7 +8,7 @@ type Photo = Content['photos'][number];
 
 const GAP = mm(5);
 const CAPTION_GAP = 3;
-const HEIGHT_MAX = mm(72);
+const HEIGHT_MAX = mm(60);
 // As on the screen.
 const PENS = { red: '#FF2D20', yellow: '#FFD60A', blue: '#0A84FF' };
 const PEN_WIDTHS_PER_SIDE = 130;

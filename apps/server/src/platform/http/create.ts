@@ -26,7 +26,8 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } };
 const SECURITY_HEADERS = {
   contentSecurityPolicy: {
     directives: {
-      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      // The recorder loads its audio worklet from a blob, which only a script that is already running can make.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'", 'blob:'],
       workerSrc: ["'self'", 'blob:'],
       // react-native-web writes its styles into the page.
       styleSrc: ["'self'", "'unsafe-inline'"],

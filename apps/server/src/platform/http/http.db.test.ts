@@ -78,7 +78,7 @@ test('pages are isolated for SQLite’s WebAssembly, and plain HTTP is not upgra
     'cross-origin-opener-policy': 'same-origin',
     'cross-origin-embedder-policy': 'require-corp',
   });
-  expect(headers['content-security-policy']).toContain(`script-src 'self' 'wasm-unsafe-eval';`);
+  expect(headers['content-security-policy']).toContain(`script-src 'self' 'wasm-unsafe-eval' blob:;`);
   expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
 });
 

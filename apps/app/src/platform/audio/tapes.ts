@@ -1,0 +1,100 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { writeWavHeader } from '@siteed/audio-studio';
+import { RECORDING_MS_MAX } from '@trades/domain/media/kinds';
+import type { Bytes, Entry, Vault } from '../files/shelf';
+import { readBytes } from '../files/vault';
+import { SAMPLE_RATE, toPcm } from './sound';
+
+const TYPE = 'audio/wav';
+const BYTES_PER_MS = (2 * SAMPLE_RATE) / 1000;
+/** A killed app loses at most this much. */
+const PIECE_MS = 500;
+
+export interface Tape {
+  id: string;
+  /** The record that it was spoken for. */
+  subjectId: string;
+  durationMs: number;
+  /** Not for an empty tape. */
+  toFile(): { type: string; bytes: Bytes };
+  /** For once the file is safe elsewhere. */
+  erase(): Promise<void>;
+}
+
+export type Tapes = ReturnType<typeof openTapes>;
+export type RunningTape = ReturnType<Tapes['begin']>;
+
+/** Recordings in the making. Each goes to disk piece by piece, as bare samples, which can be cut off anywhere. */
+export function openTapes(vault: Vault) {
+  const begunIds = new Set<string>();
+  const piecesOf = async (id: string) =>
+    (await vault.list()).filter(({ name }) => name.startsWith(id)).sort((a, b) => (a.name < b.name ? -1 : 1));
+
+  function tapeOf(id: string, subjectId: string, pieces: Uint8Array[]): Tape {
+    const pcm = concatBytes(...pieces) as Bytes;
+    const wav = () => writeWavHeader({ buffer: pcm.buffer, sampleRate: SAMPLE_RATE, numChannels: 1, bitDepth: 16 });
+    return {
+      id,
+      subjectId,
+      durationMs: Math.floor(pcm.length / BYTES_PER_MS),
+      toFile: () => ({ type: TYPE, bytes: new Uint8Array(wav()) }),
+      async erase() {
+        for (const entry of await piecesOf(id)) await vault.remove(entry);
+      },
+    };
+  }
+
+  async function read(entry: Entry): Promise<Uint8Array> {
+    const opened = await vault.open(entry);
+    return opened ? readBytes(opened.uri).finally(opened.release) : new Uint8Array();
+  }
+
+  return {
+    begin(id: string, subjectId: string) {
+      begunIds.add(id);
+      const chunks: Uint8Array[] = [];
+      const writes: Promise<void>[] = [];
+      let sizeBytes = 0;
+      let written = { chunks: 0, sizeBytes: 0 };
+
+      function writePiece(): void {
+        const bytes = concatBytes(...chunks.slice(written.chunks)) as Bytes;
+        const name = `${id}_${subjectId}_${`${writes.length}`.padStart(4, '0')}`;
+        written = { chunks: chunks.length, sizeBytes };
+        // The sound is in memory too, and a full disk is reported when the whole is saved.
+        writes.push(
+          vault.put({ name, type: TYPE, sizeBytes: bytes.length, savedAtMs: Date.now() }, bytes).catch(() => {}),
+        );
+      }
+
+      return {
+        /** Gives the length so far. What goes beyond the limit is dropped. */
+        append(samples: Float32Array): number {
+          const chunk = new Uint8Array(toPcm(samples).buffer).subarray(0, RECORDING_MS_MAX * BYTES_PER_MS - sizeBytes);
+          chunks.push(chunk);
+          sizeBytes += chunk.length;
+          if (sizeBytes - written.sizeBytes >= PIECE_MS * BYTES_PER_MS) writePiece();
+          return sizeBytes / BYTES_PER_MS;
+        },
+        async end(): Promise<Tape> {
+          writePiece();
+          await Promise.all(writes);
+          return tapeOf(id, subjectId, chunks);
+        },
+      };
+    },
+
+    /** Those that an earlier run of the app never saved. */
+    async leftOver(): Promise<Tape[]> {
+      const subjects = new Map((await vault.list()).map(({ name }) => name.split('_') as [string, string]));
+      const tapes: Tape[] = [];
+      for (const [id, subjectId] of subjects) {
+        if (begunIds.has(id)) continue;
+        const pieces: Uint8Array[] = [];
+        for (const entry of await piecesOf(id)) pieces.push(await read(entry));
+        tapes.push(tapeOf(id, subjectId, pieces));
+      }
+      return tapes;
+    },
+  };
+}
