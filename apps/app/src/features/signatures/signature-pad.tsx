@@ -23,6 +23,8 @@ import { useExplain, useTexts } from '../../platform/language';
 import { useOpenDevice } from '../../platform/session/device-context';
 import { texts } from './texts';
 
+const LOW_HEIGHT = 500;
+
 const schema = signing.pick({ signerName: true });
 
 interface SignaturePadProps<Content> {
@@ -53,6 +55,7 @@ export function SignaturePad<Content>(props: SignaturePadProps<Content>) {
   const [reading, setReading] = useState(true);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [failure, setFailure] = useState<string>();
+  const isLow = height < LOW_HEIGHT && width > height && !reading;
   const form = useForm({
     schema,
     values: { signerName },
@@ -75,32 +78,26 @@ export function SignaturePad<Content>(props: SignaturePadProps<Content>) {
     setStrokes((all) => [...all, stroke]);
   }
 
-  const footer = (
-    <Inline style={styles.column}>
-      {reading ? (
-        <Button label={t('proceed')} variant="primary" onPress={form.submit} style={styles.grow} />
-      ) : (
-        <>
-          <Button
-            label={t('readAgain')}
-            icon="chevronLeft"
-            iconOnly
-            variant="secondary"
-            onPress={() => setReading(true)}
-          />
-          <Button label={t('clear')} onPress={() => setStrokes([])} />
-          <Button
-            label={signLabel ?? t('sign')}
-            variant="primary"
-            onPress={() => sign().catch((error) => setFailure(explain(error)))}
-            style={styles.grow}
-          />
-        </>
-      )}
-    </Inline>
+  const buttons = reading ? (
+    <Button label={t('proceed')} variant="primary" onPress={form.submit} style={styles.grow} />
+  ) : (
+    <>
+      <Button label={t('readAgain')} icon="chevronLeft" iconOnly variant="secondary" onPress={() => setReading(true)} />
+      <Button label={t('clear')} onPress={() => setStrokes([])} />
+      <Button
+        label={signLabel ?? t('sign')}
+        variant="primary"
+        onPress={() => sign().catch((error) => setFailure(explain(error)))}
+        style={styles.grow}
+      />
+    </>
   );
+  // A phone on its side needs all its height for the sheet.
+  const frame = isLow
+    ? { actions: <Inline>{buttons}</Inline> }
+    : { footer: <Inline style={styles.column}>{buttons}</Inline> };
   return (
-    <FullScreen title={t(purpose)} footer={footer} onClose={onClose}>
+    <FullScreen title={t(purpose)} {...frame} onClose={onClose}>
       {reading ? (
         <Scroller style={styles.page}>
           <Stack gap={6} style={styles.column}>
@@ -111,7 +108,7 @@ export function SignaturePad<Content>(props: SignaturePadProps<Content>) {
         </Scroller>
       ) : (
         <Stack gap={2} grow style={styles.desk}>
-          <Text align="center">{statement}</Text>
+          {!isLow && <Text align="center">{statement}</Text>}
           <InkCanvas ref={canvas} label={t('pad')} {...PAD} ink="black" strokes={strokes} onStroke={addStroke}>
             <ThemeProvider scheme="light">
               <Sheet signerName={signerName} />
@@ -147,7 +144,7 @@ const useStyles = makeStyles(({ color, size }) => ({
   grow: { flexGrow: 1, flexShrink: 1 },
   page: { padding: size.gutter },
   column: { alignSelf: 'center', width: '100%', maxWidth: space(180) },
-  desk: { paddingHorizontal: space(2) },
+  desk: { paddingHorizontal: space(2), paddingBottom: space(2) },
   failure: { position: 'absolute', top: 0, left: size.gutter, right: size.gutter, pointerEvents: 'none' },
   sheet: { borderWidth: 1, borderColor: color.edge, borderRadius: size.radius, backgroundColor: color.surface },
   line: { position: 'absolute', top: '78%', left: '6%', right: '6%', borderTopWidth: 1, borderColor: color.edge },
