@@ -57,7 +57,7 @@ test('a message that is sent offline is pending, and is delivered to the admin o
   ]);
 });
 
-test('a long chat opens at its end, scrolls back to its start, and stays there when a message comes', async () => {
+test('a long chat opens at its end, scrolls back to its start, and stays there when more messages come', async () => {
   const { projectId } = await siteFor(admin, worker);
   await sayMany(
     worker,
@@ -72,8 +72,10 @@ test('a long chat opens at its end, scrolls back to its start, and stays there w
     expect(await messageIn(page, 'Note 1.').count()).toBe(1);
   });
 
-  await sayMany(worker, projectId, ['Finished']);
-  await press(page, '1 unread message');
+  await sayMany(worker, projectId, [...Array(89).fill('More'), 'Finished']);
+  await page.getByRole('button', { name: '90 unread messages' }).waitFor();
+  expect(await messageIn(page, 'Note 1.').count()).toBe(1);
+  await press(page, '90 unread messages');
   await messageIn(page, 'Finished').waitFor();
   await eventually(async () => expect(await page.getByLabel(/unread/).count()).toBe(0));
 });

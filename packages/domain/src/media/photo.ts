@@ -33,6 +33,7 @@ export const photo = entity('photos', {
     strokes: initially([], field.json(z.array(stroke).max(STROKES_MAX))),
   },
   workerSees: { granted: 'projectId' },
+  indexed: [['projectId', 'takenAt']],
   edit: {
     fields: ['caption', 'strokes'],
     createWith: ['projectId', 'reportId', 'authorId', 'file', 'width', 'height', 'takenAt'],

@@ -147,7 +147,8 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
     receive: ({ head, tables }: LiveRows) =>
       replica.step(() => {
         const known = replica.progress.head;
-        return known && seqOf(head) > seqOf(known) ? { news: { tables }, progress: { head } } : {};
+        // The head stays: only a request, which names the old one, can find out that the server lost history.
+        return known && seqOf(head) > seqOf(known) ? { news: { tables } } : {};
       }),
 
     sync: () =>

@@ -18,10 +18,10 @@ export function Badge({ count, label }: { count: number; label: string }) {
   );
 }
 
-const useStyles = makeStyles(({ color, type }) => ({
+const useStyles = makeStyles(({ color, type, isOffice }) => ({
   pill: {
     minWidth: type.small.lineHeight,
-    paddingHorizontal: space(1),
+    paddingHorizontal: space(isOffice ? 1 : 1.5),
     borderRadius: type.small.lineHeight,
     backgroundColor: color.action,
   },

@@ -1,7 +1,7 @@
 import { markRead, readMark } from '@trades/domain/chat/channel';
 import type { ChatMessage } from '@trades/domain/chat/message';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useRows } from '../../platform/database/hooks';
 import { useActor, useDevice } from '../../platform/session/device-context';
@@ -26,9 +26,13 @@ export function useReadMark(projectId: string, messages: readonly ChatMessage[],
     messages.filter(({ number, authorId }) => authorId !== userId && number !== null && number > after);
 
   const messageId = fromOthersAfter(readNumber).at(-1)?.id;
+  // A refused mark is undone, and must not be sent again and again.
+  const markedId = useRef<string>(undefined);
   useEffect(() => {
+    if (!inView || !messageId || messageId === markedId.current) return;
+    markedId.current = messageId;
     // A mark that cannot be stored leaves the count standing, which says all there is to say.
-    if (inView && messageId) device.run(markRead, { messageId, newMarkId: device.newId() }).catch(() => {});
+    device.run(markRead, { messageId, newMarkId: device.newId() }).catch(() => {});
   }, [device, inView, messageId]);
 
   const [newestOnOpening] = useState(() => messages.findLast(({ number }) => number)?.number ?? 0);
