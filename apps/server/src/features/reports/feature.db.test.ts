@@ -150,7 +150,7 @@ test('a signed report, its items and its photos are frozen, while late files, ph
     `update photos set report_id = '${id}' where id = '${lateId}'`,
     `update signatures set signer_name = 'Gold' where id = '${signatureId}'`,
     `delete from signatures where id = '${signatureId}'`,
-    'truncate signatures',
+    'truncate signatures cascade',
   ]) {
     await expect(server.db.execute(sql.raw(statement)), statement).rejects.toMatchObject({ cause: { code: '23001' } });
   }
