@@ -26,6 +26,7 @@ jest.mock('expo-sqlite/kv-store', () => {
       getItemSync: (key) => values.get(key) ?? null,
       setItemSync: (key, value) => values.set(key, value),
       removeItemSync: (key) => values.delete(key),
+      getAllKeysSync: () => [...values.keys()],
       clearSync: () => values.clear(),
     },
   };

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { company } from '@trades/domain/company/company';
+import { Storage } from 'expo-sqlite/kv-store';
 import { newFirm, openApp, setOnline, startApp } from '../../../../../tests/support/phone';
 
 test('a phone opens offline from its own database, and hears of changes once it is back', async () => {
@@ -14,4 +15,16 @@ test('a phone opens offline from its own database, and hears of changes once it 
   await setOnline(true);
   await admin.patch(company, admin.companyId, { name: 'Brandt & Töchter' });
   expect(await screen.findByText('Worker · Brandt & Töchter')).toBeVisible();
+});
+
+test('signing out takes that person’s drafts off the phone', async () => {
+  const { admin, worker } = await newFirm();
+  const [own, colleagues] = [worker, admin].map(({ userId }) => `draft/${userId}/time/new`);
+  for (const key of [own, colleagues]) Storage.setItemSync(key, '{"note":"Key is under the mat"}');
+  await openApp(worker, '/more');
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  await waitFor(() => expect(JSON.parse(Storage.getItemSync('account')).owesLogout).toBe(false));
+  const drafts = Storage.getAllKeysSync().filter((key) => key.startsWith('draft/'));
+  expect(drafts).toEqual([colleagues]);
 });

@@ -1,5 +1,6 @@
 import { use, useMemo } from 'react';
 import { DeviceContext } from '../session/device-context';
+import { draftKey } from '../storage/draft-keys';
 import { preferences } from '../storage/preferences';
 
 export type Typed = Record<string, unknown>;
@@ -10,7 +11,7 @@ export type PasswordName = `${string}${'password' | 'Password'}${string}`;
 /** Where one user's unsaved input to one form is kept. Without a name, nothing is. */
 export function useDraft(name: string | false) {
   const owner = use(DeviceContext)?.device.getState().actor.userId ?? 'guest';
-  const key = name && `draft/${owner}/${name}`;
+  const key = name && draftKey(owner, name);
   return useMemo(
     () => ({
       read: (): Typed => JSON.parse((key && preferences.getItem(key)) || '{}'),

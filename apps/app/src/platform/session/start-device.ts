@@ -13,6 +13,7 @@ import { offlineChoice } from '../files/kept';
 import { openVault } from '../files/vault';
 import type { Client } from '../server/client';
 import { listenForChanges } from '../server/live-updates';
+import { forgetDrafts } from '../storage/draft-keys';
 import type { StoredAccount } from './stored-account';
 
 export type RunningDevice = Awaited<ReturnType<typeof startDevice>>;
@@ -65,6 +66,7 @@ export async function startDevice({ server, companyId, userId, role }: StoredAcc
       const { outbox, uploads } = device.getState();
       if (!forget || outbox.length + uploads.length + (await tapeVault.list()).length > 0) return;
       await tapeVault.destroy();
+      forgetDrafts(userId);
       await vault.destroy();
       await deleteDatabaseAsync(name);
     },

@@ -6,3 +6,5 @@ export const preferences = {
   setItem: (key: string, value: string): void => Storage.setItemSync(key, value),
   removeItem: (key: string): void => void Storage.removeItemSync(key),
 };
+
+export const preferenceKeys = (): string[] => Storage.getAllKeysSync();

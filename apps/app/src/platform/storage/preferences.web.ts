@@ -1,1 +1,3 @@
 export const preferences = localStorage;
+
+export const preferenceKeys = (): string[] => Object.keys(localStorage);
