@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../content/text';
 import { moveFocusByArrows, takeFocus } from '../host/keyboard';
-import { makeStyles } from '../theme/theme';
+import { makeStyles, useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { Touchable } from './touchable';
+
+const PHONE_ROW_MAX = 4;
 
 interface TabsProps<Value> {
   label: string;
@@ -17,8 +19,10 @@ interface TabsProps<Value> {
 
 export function Tabs<Value extends string>({ label, tabs, value, onChange, focused }: TabsProps<Value>) {
   const styles = useStyles();
+  // An underline between two rows would belong to neither, so more tabs than fit a phone's row become keys.
+  const asKeys = !useTheme().isOffice && tabs.length > PHONE_ROW_MAX;
   return (
-    <View role="tablist" aria-label={label} onKeyDown={moveFocusByArrows} style={styles.tabs}>
+    <View role="tablist" aria-label={label} onKeyDown={moveFocusByArrows} style={[styles.tabs, asKeys && styles.keys]}>
       {tabs.map((tab) => {
         const selected = tab.value === value;
         return (
@@ -29,7 +33,7 @@ export function Tabs<Value extends string>({ label, tabs, value, onChange, focus
             aria-selected={selected}
             skipTab={!selected}
             onPress={() => onChange(tab.value)}
-            style={[styles.tab, selected && styles.selected]}
+            style={[styles.tab, asKeys && styles.key, selected && (asKeys ? styles.selectedKey : styles.selected)]}
           >
             <Text color={selected ? 'action' : 'secondary'} style={styles.label}>
               {tab.label}
@@ -62,5 +66,20 @@ const useStyles = makeStyles(({ color, size, isOffice }) => ({
     borderColor: 'transparent',
   },
   selected: { borderColor: color.action },
+  keys: {
+    padding: space(1),
+    borderBottomWidth: 0,
+    borderRadius: size.radius + space(1),
+    backgroundColor: color.ground,
+  },
+  key: {
+    marginBottom: 0,
+    paddingHorizontal: space(2),
+    borderWidth: 1,
+    borderBottomWidth: 1,
+    borderRadius: size.radius,
+    minWidth: '21%',
+  },
+  selectedKey: { borderColor: color.action, backgroundColor: color.surface },
   label: { fontWeight: '500' },
 }));
