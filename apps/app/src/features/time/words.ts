@@ -2,7 +2,7 @@ import { dateIn } from '@trades/domain/calendar/zone';
 import { project } from '@trades/domain/projects/project';
 import { type Shift, travelMinutes } from '@trades/domain/time/shift';
 import type { TimeEntry } from '@trades/domain/time/time-entry';
-import { useRows } from '../../platform/database/hooks';
+import { useRead } from '../../platform/database/hooks';
 import { joined, useFormat, useTexts } from '../../platform/language';
 import { useCompany } from '../../platform/session/device-context';
 import { texts } from './texts';
@@ -32,10 +32,10 @@ interface OnProject {
 export function useProjectTitles(rows: readonly OnProject[]): (row: OnProject) => string {
   const t = useTexts(texts);
   const ids = [...new Set(rows.flatMap(({ projectId }) => projectId ?? []))].sort();
-  const projects = useRows(project, { where: { id: { in: ids } } });
+  const projects = useRead([project], ['titles', ids], (store) => store.pick(project, ['title'], { id: { in: ids } }));
   const titles = new Map(projects?.map(({ id, title }) => [id, title]));
   // A worker keeps their hours on a project that is no longer shared with them.
-  const titleOf = (id: string) => titles.get(id) ?? t('project');
+  const titleOf = (id: string) => titles.get(id) ?? (projects ? t('project') : '…');
   return ({ projectId, kind }) =>
     joined(kind === 'travel' && t('travel'), projectId !== null && titleOf(projectId)) || t('noProject');
 }
