@@ -2,6 +2,7 @@ import { entity, field, fileHash, initially, optional, ROLES, type Row } from '@
 import * as z from 'zod';
 import { operation, refusal } from '../protocol';
 import type { Effect } from '../workspace';
+import type { Connection } from './exchange';
 
 const ATTEMPTS_BEFORE_FLAG = 10;
 
@@ -54,7 +55,9 @@ export const SETTLED_UPLOADS: readonly Upload['state'][] = ['sent', 'unwanted'];
 export const isStuck = (item: OutboxItem | Upload): boolean =>
   item.state !== 'rejected' && item.attempts >= ATTEMPTS_BEFORE_FLAG;
 
-export const needsAttention = (item: OutboxItem | Upload): boolean => item.state === 'rejected' || isStuck(item);
+/** Waiting for a signal is normal, however long it takes. */
+export const needsAttention = (item: OutboxItem | Upload, connection?: Connection): boolean =>
+  item.state === 'rejected' || (isStuck(item) && connection !== undefined && connection !== 'offline');
 
 /** The server's version of a row that waiting operations have changed: `null` if it has none. */
 export const shadow = entity('sync_shadows', {

@@ -10,7 +10,7 @@ function useSyncStatus(): StatusProps {
   const { connection } = state;
   const outbox = [...state.outbox, ...dueUploads(state)];
   const offline = connection !== undefined && connection !== 'online';
-  const problems = outbox.filter(needsAttention).length;
+  const problems = outbox.filter((item) => needsAttention(item, connection)).length;
   if (problems > 0) return { tone: 'problem', label: t('needsAttention', { count: problems }) };
   if (outbox.length === 0) return { tone: 'neutral', icon: offline ? 'offline' : 'sent', label: t('allSent') };
   return { tone: 'waiting', icon: offline ? 'offline' : 'unsent', label: t('waiting', { count: outbox.length }) };

@@ -57,8 +57,8 @@ export function SyncScreen() {
         </Text>
       </Stack>
       {download && <Downloading {...download} />}
-      <Operations title={t('attention')} items={unsent.filter(needsAttention)} />
-      <Operations title={t('waiting')} items={unsent.filter((item) => !needsAttention(item))} />
+      <Operations title={t('attention')} items={unsent.filter((item) => needsAttention(item, connection))} />
+      <Operations title={t('waiting')} items={unsent.filter((item) => !needsAttention(item, connection))} />
       {unsent.length === 0 && !download && <EmptyState icon="sent" title={t('nothing')} text={t('nothingText')} />}
     </Screen>
   );
