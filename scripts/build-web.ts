@@ -4,6 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 
 export async function buildWeb(folder: string): Promise<void> {
@@ -14,13 +15,16 @@ export async function buildWeb(folder: string): Promise<void> {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 
+  await build({ entryPoints: ['apps/app/service-worker/push.ts'], outdir: folder, bundle: true, minify: true });
+
   await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
     // The default leaves out node_modules, which is in the path of SQLite's WebAssembly.
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', 'push.js'],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     swDest: `${folder}/sw.js`,
+    importScripts: ['push.js'],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     skipWaiting: true,

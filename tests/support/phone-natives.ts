@@ -68,6 +68,8 @@ jest.mock('expo-network', () => {
   };
 });
 
+jest.mock('expo-notifications', () => require('./phone-notifications'));
+
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));

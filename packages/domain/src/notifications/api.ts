@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { LANGUAGES } from '../company/contact';
 import { endpoint } from '../endpoint';
 
-const webTarget = z.object({
+export const webTarget = z.object({
   service: z.literal('web'),
   endpoint: z.url({ protocol: /^https$/, normalize: true }).max(2000),
   keys: z.object({ p256dh: z.base64url().length(87), auth: z.base64url().length(22) }),

@@ -13,7 +13,7 @@ export const HEADLINES: Record<Occasion, Record<Language, string>> = {
   absenceApproved: { en: 'Absence approved', de: 'Abwesenheit genehmigt' },
   absenceRejected: { en: 'Absence rejected', de: 'Abwesenheit abgelehnt' },
   message: { en: 'New message', de: 'Neue Nachricht' },
-  clock: { en: 'Your clock is still running', de: 'Ihre Stempeluhr läuft noch' },
+  clock: { en: 'Your clock is still running', de: 'Ihre Uhr läuft noch' },
 };
 
 /** All that a push service is given, and so no name, text or price. A message replaces an earlier one to its `path`. */
@@ -21,6 +21,8 @@ export interface PushMessage {
   title: string;
   path: string;
 }
+
+export const ANDROID_CHANNEL = 'default';
 
 // Ten hours are the longest lawful working day (ArbZG § 3), and its breaks come on top.
 const CLOCK_REMINDER_AFTER_MS = 11 * 60 * 60_000;

@@ -5,6 +5,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Bell from 'lucide-react-native/icons/bell';
 import Brush from 'lucide-react-native/icons/brush';
 import Building from 'lucide-react-native/icons/building';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -110,6 +111,7 @@ export const ICONS = {
   microphoneOff: MicOff,
   minus: Minus,
   more: Ellipsis,
+  notification: Bell,
   offline: CloudOff,
   pause: Pause,
   payment: Banknote,

@@ -7,7 +7,9 @@ import { useTexts } from '../../platform/language';
 import { useActor } from '../../platform/session/device-context';
 import { texts } from './texts';
 
-async function countUnread(store: Store, userId: string) {
+export const UNREAD_SOURCES = [chatChannel, readMark, project];
+
+export async function countUnread(store: Store, userId: string) {
   const marks = new Map((await store.select(readMark, { where: { userId } })).map((mark) => [mark.projectId, mark]));
   const counts = (await store.select(chatChannel, {}))
     .map((channel) => [channel.id, unreadCount(channel, marks.get(channel.id))] as const)
@@ -17,13 +19,13 @@ async function countUnread(store: Store, userId: string) {
     id: { in: Object.keys(byProject) },
     status: { in: OPEN_STATUSES },
   });
-  return { byProject, total: open.reduce((sum, { id }) => sum + (byProject[id] ?? 0), 0) };
+  return { byProject, open, total: open.reduce((sum, { id }) => sum + (byProject[id] ?? 0), 0) };
 }
 
 /** Of one project, or else of all open ones, which are those that the list shows first. All callers share one read. */
 export function useUnreadCount(projectId?: string): number {
   const { userId } = useActor();
-  const unread = useRead([chatChannel, readMark, project], ['unread', userId], (store) => countUnread(store, userId));
+  const unread = useRead(UNREAD_SOURCES, ['unread', userId], (store) => countUnread(store, userId));
   return (projectId ? unread?.byProject[projectId] : unread?.total) ?? 0;
 }
 

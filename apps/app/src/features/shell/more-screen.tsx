@@ -5,8 +5,10 @@ import { useRow } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { useActor, useCompany } from '../../platform/session/device-context';
 import { OwnAccountRows } from '../accounts/own-account';
+import { PushChoice } from '../notifications/push-choice';
+import { UnreadNotifications } from '../notifications/unread-notifications';
 import { LanguageChoice } from './language-choice';
-import { OFFICE_GROUPS } from './places';
+import { NOTIFICATIONS, OFFICE_GROUPS } from './places';
 import { SignOutButton } from './sign-out-button';
 import { texts } from './texts';
 
@@ -25,12 +27,19 @@ export function MoreScreen() {
           title={userName}
           subtitle={`${t(`role.${actor.role}`)} · ${company.name}`}
         />
+        <ListRow
+          leading={<Icon name={NOTIFICATIONS.icon} />}
+          title={t('notifications')}
+          trailing={<UnreadNotifications />}
+          href={NOTIFICATIONS.href}
+        />
         {places.map(({ name, icon, href }) => (
           <ListRow key={name} leading={<Icon name={icon} />} title={t(name)} href={href} />
         ))}
         <ListRow leading={<Icon name="retry" />} title={t('sync')} href="/sync" />
         <OwnAccountRows />
       </Stack>
+      <PushChoice />
       <LanguageChoice />
       <Stack align={isOffice ? 'start' : undefined}>
         <SignOutButton />

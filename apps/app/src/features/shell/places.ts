@@ -4,6 +4,8 @@ const place = <const Name extends string>(name: Name, icon: IconName, href = `/$
 
 export const EVERYDAY = [place('today', 'home', '/'), place('projects', 'project'), place('time', 'clock')];
 
+export const NOTIFICATIONS = place('notifications', 'notification');
+
 export const MORE = place('more', 'more');
 
 // A worker has these too, for themselves, and reaches them from Time.

@@ -9,6 +9,7 @@ import { refusals as company } from '../company/refusals';
 import { refusals as invoicing } from '../invoicing/refusals';
 import { refusals as measurements } from '../measurements/refusals';
 import { refusals as media } from '../media/refusals';
+import { refusals as notifications } from '../notifications/refusals';
 import { refusals as planning } from '../planning/refusals';
 import { refusals as projects } from '../projects/refusals';
 import { refusals as reports } from '../reports/refusals';
@@ -27,6 +28,7 @@ const FEATURES = [
   acceptance,
   measurements,
   media,
+  notifications,
   planning,
   projects,
   reports,

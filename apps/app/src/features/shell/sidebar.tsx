@@ -8,7 +8,8 @@ import { useRow } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { useActor, useCompany } from '../../platform/session/device-context';
 import { UnreadMessages } from '../chat/unread';
-import { EVERYDAY, isWithin, MORE, OFFICE_GROUPS } from './places';
+import { UnreadNotifications } from '../notifications/unread-notifications';
+import { EVERYDAY, isWithin, MORE, NOTIFICATIONS, OFFICE_GROUPS } from './places';
 import { SyncChip } from './sync-chip';
 import { texts } from './texts';
 import { usePlace } from './use-place';
@@ -20,7 +21,7 @@ export function Sidebar({ clock }: { clock?: ReactNode }) {
   const path = usePlace();
   const { bottom } = useSafeAreaInsets();
   const userName = useRow(user, actor.userId)?.name ?? '';
-  const groups = isAdmin(actor) ? [EVERYDAY, ...OFFICE_GROUPS] : [EVERYDAY];
+  const groups = [[...EVERYDAY, NOTIFICATIONS], ...(isAdmin(actor) ? OFFICE_GROUPS : [])];
 
   function link(href: string, label: string, picture: (current: boolean) => ReactNode) {
     const current = isWithin(path, href);
@@ -37,6 +38,7 @@ export function Sidebar({ clock }: { clock?: ReactNode }) {
           {label}
         </Text>
         {href === '/projects' && <UnreadMessages />}
+        {href === NOTIFICATIONS.href && <UnreadNotifications />}
       </Touchable>
     );
   }

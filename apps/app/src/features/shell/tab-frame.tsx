@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { useTexts } from '../../platform/language';
 import { WhileShown } from '../../platform/navigation/while-shown';
 import { UnreadMessages } from '../chat/unread';
+import { UnreadNotifications } from '../notifications/unread-notifications';
 import { EVERYDAY, MORE } from './places';
 import { texts } from './texts';
 
@@ -53,11 +54,10 @@ function TabBar({ state, insets }: BottomTabBarProps) {
           >
             <View style={[styles.pill, current && styles.current]}>
               <Icon name={icon} color={ink} />
-              {name === 'projects' && (
-                <View style={styles.badge}>
-                  <UnreadMessages />
-                </View>
-              )}
+              <View style={styles.badge}>
+                {name === 'projects' && <UnreadMessages />}
+                {name === 'more' && <UnreadNotifications />}
+              </View>
             </View>
             <Text variant="small" color={ink} strong={current} numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {t(name)}

@@ -14,6 +14,7 @@ import {
 } from '../../platform/session/device-context';
 import { useSession } from '../../platform/session/session-context';
 import { RecoverRecordings } from '../reports/save-tape';
+import { PushKeeper } from '../notifications/push-keeper';
 import { Frame } from '../shell/frame';
 import { SignOutButton } from '../shell/sign-out-button';
 import { RunningClock } from '../time/running-clock';
@@ -32,6 +33,7 @@ export function SignedIn() {
         <WithCompany>
           <Frame clock={<RunningClock />} />
           <RecoverRecordings />
+          <PushKeeper />
         </WithCompany>
       </QueryClientProvider>
     </DeviceContext>

@@ -2,6 +2,7 @@ import { logOut } from '@trades/domain/accounts/api';
 import type { Session } from '@trades/domain/accounts/session';
 import { type DeviceState, dueUploads, isStuck } from '@trades/sync/device';
 import pLimit from 'p-limit';
+import { pushChoice } from '../push/choice';
 import { type Client, createClient } from '../server/client';
 import { publicCaller } from '../server/send';
 import { refreshToken } from '../storage/secrets';
@@ -57,6 +58,7 @@ export function createSessions() {
       // A refused token wipes nothing: the same person signs in again and carries on.
       const forget = ended !== 'expired';
       if (account) set({ account: { ...account, ended, owesLogout: forget } });
+      if (forget) void pushChoice.switchOff();
       await running?.stop({ forget });
     });
     void payLogout();

@@ -1,4 +1,4 @@
-import type { PushMessage } from '@trades/domain/notifications/message';
+import { ANDROID_CHANNEL, type PushMessage } from '@trades/domain/notifications/message';
 import type { Expo, ExpoPushErrorReceipt } from 'expo-server-sdk';
 import type { Settings } from '../../platform/settings';
 import { ANSWER_TIMEOUT_MS, LIFETIME_SECONDS, topicOf } from './envelope';
@@ -32,7 +32,7 @@ export async function sendByExpo(account: Account, to: string, message: PushMess
         data: { path },
         sound: 'default',
         priority: 'high',
-        channelId: 'default',
+        channelId: ANDROID_CHANNEL,
         ttl: LIFETIME_SECONDS,
         tag,
         collapseId: tag,

@@ -17,9 +17,10 @@ import { approveTime, rejectTime, reopenTime } from '@trades/domain/time/decide'
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
-import { startExpoService, startWebPushService } from '../../../../../tests/support/push-services';
+import { startExpoService } from '../../../../../tests/support/expo-push';
 import { startTestServer } from '../../../../../tests/support/server';
 import { addWorker, setUpFirm, signedIn } from '../../../../../tests/support/server-builders';
+import { startWebPushService } from '../../../../../tests/support/web-push';
 import { startSession } from '../accounts/sessions';
 import { findSubscriptions, ofUser } from './subscriptions';
 

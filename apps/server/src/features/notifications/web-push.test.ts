@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { afterAll, expect, test, vi } from 'vitest';
-import { startWebPushService } from '../../../../../tests/support/push-services';
+import { startWebPushService } from '../../../../../tests/support/web-push';
 import { systemNetwork } from '../../platform/dial';
 import { readSettings } from '../../platform/settings';
 import { createWebPush } from './web-push';

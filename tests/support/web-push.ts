@@ -1,18 +1,11 @@
 import { createDecipheriv, createECDH, hkdfSync, randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import http from 'node:http';
 import https from 'node:https';
-import { buffer, json } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import tls from 'node:tls';
 import { importJWK, jwtVerify } from 'jose';
 import { generate } from 'selfsigned';
 import { vi } from 'vitest';
-import * as z from 'zod';
-
-async function listen(server, scheme) {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return `${scheme}://127.0.0.1:${server.address().port}`;
-}
 
 /** RFC 8291, written apart from the library that encrypts. */
 function decrypt(body, { curve, auth }) {
@@ -68,7 +61,8 @@ export async function startWebPushService() {
       response.writeHead(403).end();
     }
   });
-  const url = await listen(server, 'https');
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const url = `https://127.0.0.1:${server.address().port}`;
 
   return {
     /** Set the browser's `status` to have the service answer with it. */
@@ -83,54 +77,5 @@ export async function startWebPushService() {
       trust.mockRestore();
       server.close();
     },
-  };
-}
-
-// The fields of https://docs.expo.dev/push-notifications/sending-notifications/#message-request-format that are used.
-const expoMessage = z.strictObject({
-  to: z.string(),
-  title: z.string(),
-  data: z.looseObject({}),
-  sound: z.string(),
-  ttl: z.int(),
-  priority: z.enum(['default', 'normal', 'high']),
-  channelId: z.string(),
-  collapseId: z.string(),
-  tag: z.string(),
-});
-
-/** Expo's push API on loopback. A phone's `ticketError` or `receiptError` is what Expo then says of it. */
-export async function startExpoService(accessToken) {
-  const phones = new Map();
-  const tickets = new Map();
-  const outcome = (error, ok) =>
-    error ? { status: 'error', message: error, details: { error } } : { status: 'ok', ...ok };
-  const routes = {
-    '/--/api/v2/push/send': (messages) =>
-      messages.map((message) => {
-        const [id, phone] = [randomUUID(), phones.get(message.to)];
-        if (!phone.ticketError) phone.received.push(expoMessage.parse(message));
-        tickets.set(id, phone);
-        return outcome(phone.ticketError, { id });
-      }),
-    '/--/api/v2/push/getReceipts': ({ ids }) =>
-      Object.fromEntries(ids.map((id) => [id, outcome(tickets.get(id).receiptError)])),
-  };
-  const server = http.createServer(async (request, response) => {
-    const isKnown = request.headers.authorization === `Bearer ${accessToken}`;
-    const answer = isKnown
-      ? { data: routes[request.url](await json(request)) }
-      : { errors: [{ code: 'UNAUTHORIZED', message: 'Unauthorized' }] };
-    response.writeHead(isKnown ? 200 : 401, { 'content-type': 'application/json' }).end(JSON.stringify(answer));
-  });
-
-  return {
-    url: await listen(server, 'http'),
-    addPhone() {
-      const token = `ExponentPushToken[${randomUUID()}]`;
-      phones.set(token, { target: { service: 'expo', token }, received: [] });
-      return phones.get(token);
-    },
-    close: () => server.close(),
   };
 }

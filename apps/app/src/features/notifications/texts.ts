@@ -1,0 +1,61 @@
+import { defineTexts } from '../../platform/language/texts';
+
+export const texts = defineTexts({
+  en: {
+    notifications: 'Notifications',
+    new: 'Unread',
+    unread: '{{count}} unread',
+    markAllRead: 'Mark as read',
+    nothingNew: 'Nothing new',
+    nothingNewHint: 'Your new assignments, tasks and messages appear here, and so do the office’s decisions.',
+    messages_one: '{{count}} new message',
+    messages_other: '{{count}} new messages',
+    tasks_one: '{{count}} task',
+    tasks_other: '{{count}} tasks',
+    days: '{{count}} days',
+    entries: '{{count}} entries',
+    since: 'Since {{start}}',
+    notifyHere: 'Notify me on this device',
+    notifyHereHint:
+      'Of assignments, tasks, messages, decisions and a clock left running, even while the app is closed.',
+    unsupported: 'This browser cannot notify you. On an iPhone or iPad, first add this page to the Home Screen.',
+    denied: 'Notifications are blocked',
+    deniedInBrowser: 'Allow them for this site, under the icon beside the browser’s address.',
+    deniedOnPhone: 'Allow them for this app in the phone’s settings.',
+    openSettings: 'Open settings',
+    tryAgain: 'Try again',
+    awaitsSignal: 'News from others arrives once you are online.',
+    reminderOnly:
+      'This phone reminds you of a clock left running. Your server is not set up to push anything else to the app.',
+    notSubscribed: 'This device could not be registered',
+  },
+  de: {
+    notifications: 'Mitteilungen',
+    new: 'Ungelesen',
+    unread: '{{count}} ungelesen',
+    markAllRead: 'Als gelesen markieren',
+    nothingNew: 'Nichts Neues',
+    nothingNewHint: 'Hier erscheinen Ihre neuen Einsätze, Aufgaben und Nachrichten sowie die Entscheidungen des Büros.',
+    messages_one: '{{count}} neue Nachricht',
+    messages_other: '{{count}} neue Nachrichten',
+    tasks_one: '{{count}} Aufgabe',
+    tasks_other: '{{count}} Aufgaben',
+    days: '{{count}} Tage',
+    entries: '{{count}} Einträge',
+    since: 'Seit {{start}}',
+    notifyHere: 'Auf diesem Gerät benachrichtigen',
+    notifyHereHint:
+      'Bei Einsätzen, Aufgaben, Nachrichten, Entscheidungen und vergessenem Ausstempeln, auch bei geschlossener App.',
+    unsupported:
+      'Dieser Browser kann nicht benachrichtigen. Auf iPhone und iPad fügen Sie die Seite zuerst zum Home-Bildschirm hinzu.',
+    denied: 'Mitteilungen sind blockiert',
+    deniedInBrowser: 'Erlauben Sie sie für diese Seite über das Symbol neben der Adresse im Browser.',
+    deniedOnPhone: 'Erlauben Sie sie für diese App in den Einstellungen des Telefons.',
+    openSettings: 'Einstellungen öffnen',
+    tryAgain: 'Erneut versuchen',
+    awaitsSignal: 'Neues von anderen kommt an, sobald Sie online sind.',
+    reminderOnly:
+      'Dieses Telefon erinnert Sie ans Ausstempeln. Für weitere Push-Mitteilungen an die App ist Ihr Server nicht eingerichtet.',
+    notSubscribed: 'Dieses Gerät konnte nicht angemeldet werden',
+  },
+});
