@@ -34,3 +34,22 @@ test('nudges during a round lead to exactly one more, at once', async () => {
   await vi.advanceTimersByTimeAsync(10 * 60_000);
   expect(startsMs).toHaveLength(2);
 });
+
+test('a write during the round that finds the signal again is sent right after it', async () => {
+  let state = { connection: 'offline', lastPosition: 0 };
+  const subscribe = vi.fn(() => () => {});
+  function change(changes) {
+    state = { ...state, ...changes };
+    subscribe.mock.calls[0][0]();
+  }
+  const sync = vi.fn(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    change({ connection: 'online' });
+    return 'online';
+  });
+  const { stop } = keepInSync({ sync, subscribe, getState: () => state });
+  change({ lastPosition: 1 });
+  await vi.advanceTimersByTimeAsync(1000);
+  stop();
+  expect(sync).toHaveBeenCalledTimes(2);
+});

@@ -10,11 +10,11 @@ export function keepInSync(device: Pick<Device, 'sync' | 'subscribe' | 'getState
   let newestPosition = 0;
 
   const unsubscribe = device.subscribe(() => {
-    const position = device.getState().lastPosition;
-    if (position <= newestPosition) return;
-    newestPosition = position;
-    // Otherwise ten photos without a signal would be ten failed attempts, and flag the first.
-    if (device.getState().connection !== 'offline') nudge();
+    const { lastPosition, connection } = device.getState();
+    // Ten photos without a signal must not be ten failed attempts, which would flag the first.
+    if (lastPosition <= newestPosition || connection === 'offline') return;
+    newestPosition = lastPosition;
+    nudge();
   });
 
   return {
