@@ -23,6 +23,7 @@ export function PushChoice() {
       />
       {state === 'denied' && (
         <Notice
+          reveal
           tone="waiting"
           title={t('denied')}
           text={t(inBrowser ? 'deniedInBrowser' : 'deniedOnPhone')}
