@@ -14,11 +14,11 @@ self.addEventListener('notificationclick', (event) => {
   event.waitUntil(open(event.notification.data));
 });
 
-/** In the one tab that has the database, since any other could only offer to take it over. */
+/** Prefers an open tab, since a new one could only offer to take the database over. Only the tab that has it listens. */
 async function open(path: string): Promise<unknown> {
-  const { held } = await self.navigator.locks.query();
-  const tab = await self.clients.get(held?.find(({ name }) => name === 'active-tab')?.clientId ?? '');
-  if (!(tab instanceof WindowClient)) return self.clients.openWindow(path);
-  tab.postMessage({ path });
-  return tab.focus();
+  const windows = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  const tabs = windows.filter(({ url }) => !url.startsWith('blob:') && !new URL(url).pathname.startsWith('/files/'));
+  for (const tab of tabs) tab.postMessage({ path });
+  const [lastUsed] = tabs;
+  return lastUsed ? lastUsed.focus() : self.clients.openWindow(path);
 }
