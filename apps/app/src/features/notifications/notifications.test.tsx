@@ -61,12 +61,11 @@ test('clocking in without a signal sets the phone’s own reminder, and signing 
   await waitFor(() => expect(system.scheduled.size).toBe(0));
 });
 
-test('the list tells of a clock left running, without the server', async () => {
+test('a tap that starts the app is followed, and the list works out by itself that a clock was left running', async () => {
   const { worker } = await newFirm();
   const startedAt = new Date(Date.now() - 12 * HOUR_MS).toISOString();
   await worker.run(clockIn, { id: randomUUID(), projectId: null, startedAt });
-  await openApp(worker, '/more');
-  await setOnline(false);
-  await press('Notifications', 'link');
+  system.tap({ data: { path: '/notifications' } });
+  await openApp(worker);
   await screen.findByText('Your clock is still running');
 });
