@@ -13,8 +13,8 @@ import {
   useSyncState,
 } from '../../platform/session/device-context';
 import { useSession } from '../../platform/session/session-context';
-import { RecoverRecordings } from '../reports/save-tape';
 import { PushKeeper } from '../notifications/push-keeper';
+import { RecoverRecordings } from '../reports/save-tape';
 import { Frame } from '../shell/frame';
 import { SignOutButton } from '../shell/sign-out-button';
 import { RunningClock } from '../time/running-clock';
