@@ -16,7 +16,7 @@ test('with no signal a worker reads and answers; the answer is pending, then del
   const { projectId } = await siteFor(admin, worker);
   await admin.create(chatMessage, { projectId, authorId: admin.userId, text: 'Anything missing?' });
   await openApp(worker, '/projects');
-  await waitFor(() => expect(screen.getAllByLabelText('1 unread message')).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByLabelText('1 unread message').length).toBe(2));
   await setOnline(false);
 
   press(screen.getByText('Stairwell'));
