@@ -14,6 +14,7 @@ import { useAction } from '../../platform/forms';
 import type { Edits } from '../../platform/forms/edits';
 import { useTyped } from '../../platform/forms/use-edits';
 import { useTexts } from '../../platform/language';
+import { catchUp } from '../../platform/session/catch-up';
 import { useActor, useOpenDevice } from '../../platform/session/device-context';
 import { documentPath, type ListKind } from '../invoicing/paths';
 import { texts } from './texts';
@@ -39,8 +40,7 @@ export function useReportActions(sources: ReportRows, content: Content, edits: E
   const putAway = (away: boolean) => () => device.patch(report, id, { archived: away });
 
   async function findPdf() {
-    // The server prints what it has, so what waits here goes first.
-    if ((await device.sync()) !== 'online') refuse('connection.offline');
+    await catchUp(device);
     return client.server + (await client.call(linkReportPdf, { id })).path;
   }
 
