@@ -1,7 +1,7 @@
 import { customer } from '@trades/domain/customers/customer';
 import { project } from '@trades/domain/projects/project';
 import { task } from '@trades/domain/projects/task';
-import { clockIn } from '@trades/domain/time/clock';
+import { clockIn, clockOut } from '@trades/domain/time/clock';
 import { approveTime } from '@trades/domain/time/decide';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { expect } from 'vitest';
@@ -127,4 +127,16 @@ test('an approval does not cover hours that changed after they were seen', async
     breakMinutes: 0,
     revisions: [{ breakMinutes: 30, changedBy: worker.userId }],
   });
+});
+
+test('a clock-out keeps the office’s correction of the running entry', async ({ world, office, worker, projectId }) => {
+  const start = { id: worker.newId(), projectId: null, startedAt: worker.now() };
+  await worker.run(clockIn, start);
+  await sync(worker, office);
+  await office.patch(timeEntry, start.id, { projectId });
+  world.pass(120);
+  const end = { endedAt: worker.now(), breakMinutes: 30 };
+  await worker.run(clockOut, { ...start, ...end, note: '' });
+  await sync(office, worker);
+  expect(await worker.row(timeEntry, start.id)).toMatchObject({ ...end, projectId, status: 'submitted' });
 });
