@@ -1,6 +1,6 @@
 import type { AcceptanceRequest } from '@trades/domain/acceptance/request';
 import { signQuote } from '@trades/domain/acceptance/sign';
-import { Checkbox, Section } from '@trades/ui';
+import { Checkbox, Divider, Section } from '@trades/ui';
 import { useState } from 'react';
 import { useDevice } from '../../platform/session/device-context';
 import { SignaturePad } from '../signatures/signature-pad';
@@ -30,6 +30,7 @@ export function OfferPad({ request, onClose }: { request: AcceptanceRequest; onC
               <Section title={offer.withdrawal.earlyStartHeading}>
                 <Checkbox label={offer.withdrawal.earlyStart} value={wantsEarlyStart} onChange={setWantsEarlyStart} />
               </Section>
+              <Divider />
             </>
           )}
         </>

@@ -2,17 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { customer } from '@trades/domain/customers/customer';
 import { document } from '@trades/domain/invoicing/document';
 import { signature } from '@trades/domain/signatures/signature';
+import { NativeModules } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { askForSignature, quoteFor } from '../../../../../tests/support/acceptance';
 import { HOUSE_OWNER } from '../../../../../tests/support/drafts';
 import { allSent, newFirm, openApp, setOnline } from '../../../../../tests/support/phone';
 
-jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => {
-  const onePixel = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
-  return { default: { toDataURL: (_view, _options, done) => done(onePixel) } };
-});
+const ONE_PIXEL = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
+NativeModules.RNSVGSvgViewModule.toDataURL = (_view, _options, done) => done(ONE_PIXEL);
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }), { preventDefault() {} });
 
 test('offline, a consumer reads the notice in their own language, asks for an early start and signs', async () => {
   const { admin, worker } = await newFirm();
