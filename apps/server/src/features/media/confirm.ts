@@ -44,19 +44,25 @@ export function confirmRoute(
   serve(confirmFile, async ({ body: file, caller }) => {
     const { companyId } = caller;
     if (!(await isWanted(sync.read(companyId), file))) return { state: 'unwanted' as const };
-    const [stored] = await findStored(db, companyId, [file]);
-    if (stored) return { state: 'stored' as const };
-
+    const isStored = async () => (await findStored(db, companyId, [file]))[0] !== undefined;
+    // Looked for first, since another request removes it only after storing it.
     const name = uploadName(caller, file);
     const upload = await unfinished.find(name);
+    if (await isStored()) return { state: 'stored' as const };
     if (!upload || upload.offset !== upload.size) {
       return { state: 'wanted' as const, resumePath: upload && `${UPLOAD_PATH}/${name}` };
     }
-    await inTurn(async () => store(companyId, file, await unfinished.read(name))).catch(async (error) => {
-      if (error instanceof Refusal) await unfinished.remove(name);
-      throw error;
+
+    await inTurn(async () => {
+      const uploaded = await unfinished.read(name);
+      // While it waited, it may have been stored, dropped or begun anew.
+      if (!uploaded || uploaded.length !== upload.size) return;
+      await store(companyId, file, uploaded).catch(async (error) => {
+        if (error instanceof Refusal) await unfinished.remove(name);
+        throw error;
+      });
+      await unfinished.remove(name);
     });
-    await unfinished.remove(name);
-    return { state: 'stored' as const };
+    return { state: (await isStored()) ? ('stored' as const) : ('wanted' as const) };
   });
 }

@@ -6,7 +6,7 @@ import { photo } from '@trades/domain/media/photo';
 import { task } from '@trades/domain/projects/task';
 import { changeMember } from '@trades/domain/team/change-member';
 import sharp from 'sharp';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import {
   beginUpload,
   createAttachment,
@@ -17,7 +17,7 @@ import {
   upload,
 } from '../../../../../tests/support/media';
 import { picture, sidewaysWithGps } from '../../../../../tests/support/pictures';
-import { skipMinutes, startTestServer } from '../../../../../tests/support/server';
+import { eventually, skipMinutes, startTestServer } from '../../../../../tests/support/server';
 import { addWorker, setUpFirm } from '../../../../../tests/support/server-builders';
 import { unfinishedUploads } from './unfinished';
 
@@ -138,6 +138,32 @@ test('a link serves a range', async () => {
   const part = await fetch(url, { headers: { range: 'bytes=1-3' } });
   expect([part.status, part.headers.get('content-range'), await part.text()]).toEqual([206, 'bytes 1-3/2000', 'PDF']);
   expect((await fetch(url, { headers: { range: 'bytes=2000-' } })).status).toBe(416);
+});
+
+test('an upload that is confirmed several times at once is stored each time', async () => {
+  const file = await createPhoto(worker, projectId, jpeg);
+  await beginUpload(address, worker, file, jpeg.length, jpeg);
+  const answers = await Promise.all(Array.from({ length: 8 }, () => worker.call(confirmFile, file)));
+  expect(answers).toEqual(Array(8).fill({ state: 'stored' }));
+});
+
+test('an upload that makes room for newer ones while it waits for its check is asked for again', async () => {
+  const files = [];
+  for (let count = 0; count < 13; count++) files.push(await createPhoto(worker, projectId, jpeg));
+  const early = files.splice(0, 3);
+  for (const file of early) await beginUpload(address, worker, file, jpeg.length, jpeg);
+
+  const held = [];
+  const slowDisk = vi.spyOn(server.files, 'put').mockImplementation(async (...file) => {
+    await new Promise((resolve) => held.push(resolve));
+    return server.files.put(...file);
+  });
+  const answers = Promise.all(early.map((file) => worker.call(confirmFile, file)));
+  await eventually(() => expect(held).toHaveLength(2));
+  for (const file of files) await beginUpload(address, worker, file, jpeg.length);
+  slowDisk.mockRestore();
+  for (const release of held) release();
+  expect((await answers).map(({ state }) => state).sort()).toEqual(['stored', 'stored', 'wanted']);
 });
 
 test('a user has ten unfinished uploads at most, and each for a week', async () => {

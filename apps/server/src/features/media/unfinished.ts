@@ -38,7 +38,9 @@ export function unfinishedUploads(dataDir: string) {
     store,
     remove,
     find: (name: string) => store.getUpload(name).catch(() => undefined),
-    read: (name: string) => readFile(join(directory, name)),
+    /** Nothing, if it has been removed since it was found. */
+    read: (name: string) =>
+      readFile(join(directory, name)).catch((error) => (error.code === 'ENOENT' ? undefined : Promise.reject(error))),
 
     /** Drops the user's oldest rather than refusing the next, which a lost phone's leftovers would block. */
     async makeRoom(actor: Actor): Promise<void> {
