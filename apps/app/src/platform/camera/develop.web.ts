@@ -1,5 +1,6 @@
 import { PHOTO_SIDE_MAX, THUMBNAIL_SIDE_MAX } from '@trades/domain/media/kinds';
 import { refuse } from '@trades/kernel';
+import { parse } from 'exifr/dist/lite.esm.mjs';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { type Developed, JPEG_QUALITY, within } from './picture';
 
@@ -18,6 +19,12 @@ async function jpegOf(bitmap: ImageBitmap, sideMax: number) {
   return { type: blob.type, bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
 }
 
+/** Copying or downloading a photo renews its file's time, so that counts only if the camera left no date. */
+async function takenAtMsOf(file: File): Promise<number> {
+  const tags = await parse(file, { gps: false }).catch(() => undefined);
+  return Number(tags?.DateTimeOriginal) || file.lastModified;
+}
+
 /** Not expo-image-manipulator, which in a browser resizes pixel by pixel in a script while the page stands still. */
 export async function develop({ file, uri }: ImagePickerAsset): Promise<Developed> {
   URL.revokeObjectURL(uri);
@@ -25,7 +32,7 @@ export async function develop({ file, uri }: ImagePickerAsset): Promise<Develope
   const bitmap = await createImageBitmap(picked).catch(unreadable);
   try {
     const [full, thumbnail] = await Promise.all([jpegOf(bitmap, PHOTO_SIDE_MAX), jpegOf(bitmap, THUMBNAIL_SIDE_MAX)]);
-    return { full, thumbnail, takenAtMs: picked.lastModified };
+    return { full, thumbnail, takenAtMs: await takenAtMsOf(picked) };
   } finally {
     bitmap.close();
   }
