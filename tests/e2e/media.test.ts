@@ -1,5 +1,5 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { cp, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { logOut } from '@trades/domain/accounts/api';
 import { linkMedia } from '@trades/domain/media/api';
@@ -7,10 +7,11 @@ import { attachment } from '@trades/domain/media/attachment';
 import { photo } from '@trades/domain/media/photo';
 import { task } from '@trades/domain/projects/task';
 import sharp from 'sharp';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE, signIn } from '../support/browser';
 import { createAttachment, createPhoto, hashOf, pdfOf, siteFor, upload } from '../support/media';
 import { picture, sidewaysWithGps } from '../support/pictures';
+import { createTestStorage } from '../support/postgres';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
 
@@ -20,9 +21,9 @@ const hasSamples = existsSync(SAMPLES);
 const server = await startTestServer();
 afterAll(server.close);
 
-async function newSite() {
-  const admin = await setUpFirm(server);
-  const worker = await addWorker(server, admin);
+async function newSite(on = server) {
+  const admin = await setUpFirm(on);
+  const worker = await addWorker(on, admin);
   const site = await siteFor(admin, worker);
   return { admin, worker, ...site, tab: (name) => `/projects/${site.projectId}?tab=${name}` };
 }
@@ -34,7 +35,7 @@ async function choose(page, button, files) {
   await chooser.setFiles(files);
 }
 
-async function filesOnServer(admin, entity) {
+async function filesOnServer(admin, entity, { address } = server) {
   const rows = (await admin.rows(entity)).sort((a, b) => (a.id < b.id ? -1 : 1));
   const files = rows.map(({ id, file }) => ({
     entity: entity.name,
@@ -43,7 +44,7 @@ async function filesOnServer(admin, entity) {
     hash: file,
     variant: 'full',
   }));
-  const download = async (path) => path && Buffer.from(await (await fetch(server.address + path)).arrayBuffer());
+  const download = async (path) => path && Buffer.from(await (await fetch(address + path)).arrayBuffer());
   const contents = await Promise.all((await admin.call(linkMedia, { files })).paths.map(download));
   return rows.map((row, index) => ({ ...row, bytes: contents[index] }));
 }
@@ -108,6 +109,63 @@ test(`50 photos queued offline outlive a killed browser, and arrive once, uprigh
     const [seen, meant] = await Promise.all([bytes, given[index]].map(glance));
     expect(Math.max(...[...seen].map((grey, at) => Math.abs(grey - meant[at])))).toBeLessThan(12);
   }
+});
+
+test('a photo is dated by its camera, and without such a date by its file', async () => {
+  const { admin, tab } = await newSite();
+  const dated = picture(64, 48).withExif({ IFD2: { DateTimeOriginal: '2024:07:15 09:30:00' } });
+  const paths = [];
+  for (const [name, image] of Object.entries({
+    'dated.jpg': dated,
+    'bare.jpg': picture(64, 48),
+    'bare.png': picture(64, 48),
+  })) {
+    const path = join(server.settings.dataDir, name);
+    await image.toFile(path);
+    await utimes(path, new Date(), new Date('2025-02-03T12:00Z'));
+    paths.push(path);
+  }
+  const { page } = await openApp(server, admin, { ...DESK, timezoneId: 'Europe/Berlin' }, tab('photos'));
+  await choose(page, 'Add photos', paths);
+  await eventually(async () => expect(await admin.rows(photo)).toHaveLength(3));
+  expect((await filesOnServer(admin, photo)).map(({ takenAt }) => takenAt.slice(0, 16))).toEqual([
+    '2024-07-15T07:30',
+    '2025-02-03T12:00',
+    '2025-02-03T12:00',
+  ]);
+});
+
+test('a server that is restored from a backup gets the files again that it has lost', async () => {
+  const [live, backup] = [await createTestStorage(), await createTestStorage()];
+  let running = await startTestServer(live.env);
+  onTestFinished(() => running.close().finally(live.remove).finally(backup.remove));
+  const PORT = String(running.settings.port);
+  const { admin, worker, tab } = await newSite(running);
+  const { page, context } = await openApp(running, worker, PHONE, tab('plans'));
+  const plans = [pdfOf(8000), pdfOf(9000)];
+  const attach = (buffer) => choose(page, 'Attach files', { name: 'Plan.pdf', mimeType: 'application/pdf', buffer });
+  async function bothArriveAt({ env }) {
+    running = await startTestServer({ ...env, PORT });
+    await page.reload();
+    await eventually(async () =>
+      expect((await filesOnServer(admin, attachment, running)).map(({ bytes }) => bytes)).toEqual(plans),
+    );
+    await allSent(page);
+  }
+
+  // The backup has the first one's record without its file, and nothing of the second.
+  await context.route('**/media/upload', (route) => route.abort());
+  await Promise.all([page.waitForRequest('**/media/upload'), attach(plans[0])]);
+  await running.close();
+  backup.remove();
+  await cp(live.env.DATA_DIR, backup.env.DATA_DIR, { recursive: true });
+  await attach(plans[1]);
+  await page.getByText('Plan.pdf').nth(1).waitFor();
+  await context.unrouteAll();
+  await bothArriveAt(live);
+
+  await running.close();
+  await bothArriveAt(backup);
 });
 
 test('an upload that a kill interrupted goes on from where it was', async () => {
