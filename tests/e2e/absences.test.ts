@@ -70,3 +70,37 @@ test('a worker asks for leave offline, the office rejects it, then approves it, 
   const [days] = await readXlsxFile(await download.path());
   expect(days.data.filter((row) => row.includes('Vacation'))).toHaveLength(3);
 });
+
+test('the office’s holidays and overtime adjustments reach the timesheet', async () => {
+  const admin = await setUpFirm(server);
+  const { userId } = await addWorker(server, admin);
+  await admin.create(workSchedule, { userId, validFrom: `${YEAR}-01-01`, minutes: Array(7).fill(480) });
+  const { page } = await openApp(server, admin, DESK, `/absences?show=holidays&year=${YEAR}`);
+  const open = (name) => page.getByRole('button', { name }).click();
+  await open('Neujahr');
+  await press(page, 'Working day', 'radio');
+  await press(page, 'Save');
+  await see(page, 'Working day · Changed by the office');
+  await press(page, 'Add holiday');
+  await press(page, 'Half day', 'radio');
+  await submit(page, { Name: 'Stocktaking', Date: `${YEAR}-01-15` });
+  await open('Stocktaking');
+  await press(page, 'Delete');
+  await press(page, 'Undo');
+  await see(page, 'Half day · Added by the office');
+
+  await page.goto(`/timesheets/${userId}?month=${YEAR}-01&show=account`);
+  for (const [kind, Hours] of Object.entries({ 'Opening balance': '12:30', Correction: '-0,75', 'Paid out': '4' })) {
+    await press(page, 'Add adjustment');
+    await press(page, kind, 'radio');
+    await submit(page, { Date: `${YEAR}-01-01`, Hours });
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+  }
+  await open('Paid out');
+  await submit(page, { Hours: '-5' });
+  await see(page, 'Enter the hours that were paid out, without a minus.');
+  await submit(page, { Hours: '5' });
+  await press(page, 'Month', 'tab');
+  await page.getByRole('group', { name: /^Credited 4:00/ }).waitFor();
+  await page.getByRole('group', { name: /^Overtime balance \+?6:45/ }).waitFor();
+});
