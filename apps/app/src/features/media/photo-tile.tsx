@@ -1,5 +1,6 @@
 import { type Photo, photo } from '@trades/domain/media/photo';
 import { makeStyles, Strokes, space, Touchable } from '@trades/ui';
+import { memo } from 'react';
 import { type DimensionValue, View } from 'react-native';
 import { useUpload } from '../../platform/files/hooks';
 import { PhotoImage, usePhotoLabel } from './photo-image';
@@ -8,7 +9,13 @@ import { UploadMark } from './upload-mark';
 /** Around each tile, and so half of the gap between two. */
 export const TILE_MARGIN = space(0.5);
 
-export function PhotoTile({ row, width, onOpen }: { row: Photo; width: DimensionValue; onOpen(id: string): void }) {
+interface PhotoTileProps {
+  row: Photo;
+  width: DimensionValue;
+  onOpen(id: string): void;
+}
+
+export const PhotoTile = memo(function PhotoTile({ row, width, onOpen }: PhotoTileProps) {
   const styles = useStyles();
   const upload = useUpload(photo, row, 'file');
   return (
@@ -29,7 +36,7 @@ export function PhotoTile({ row, width, onOpen }: { row: Photo; width: Dimension
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ color, size }) => ({
   tile: { aspectRatio: 1, borderRadius: space(1.5), overflow: 'hidden', outlineOffset: 1 },

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
 
 /** A search, filter, tab or order that lives in the URL. A value outside `allowed` counts as `initial`. */
 export function useUrlState<Value extends string = string>(
@@ -8,7 +9,11 @@ export function useUrlState<Value extends string = string>(
 ): [Value, (value: Value) => void] {
   const given = useLocalSearchParams()[name] as Value;
   const isValid = typeof given === 'string' && (allowed?.includes(given) ?? true);
-  return [isValid ? given : initial, (value) => router.setParams({ [name]: value === initial ? undefined : value })];
+  const set = useCallback(
+    (value: Value) => router.setParams({ [name]: value === initial ? undefined : value }),
+    [name, initial],
+  );
+  return [isValid ? given : initial, set];
 }
 
 export const clearUrlState = (...names: string[]): void =>
