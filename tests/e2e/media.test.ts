@@ -53,7 +53,7 @@ const filesOnDevice = (page) =>
   page.evaluate(async () => {
     const result = (request) =>
       new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
-    const known = (await indexedDB.databases()).find(({ name }) => name.startsWith('media/'));
+    const known = (await indexedDB.databases()).find(({ name }) => /^media\/[\da-f-]+$/.test(name));
     if (!known) return 0;
     const database = await result(indexedDB.open(known.name));
     return result(database.transaction('blobs').objectStore('blobs').count()).finally(() => database.close());
@@ -212,7 +212,10 @@ test('signing out warns of an unsent file and keeps it, and otherwise leaves no 
   expect((await filesOnServer(admin, attachment))[0].bytes).toHaveLength(9000);
   expect(await filesOnDevice(page)).toBe(1);
   await press(page, 'Sign out');
-  await eventually(async () => expect(await filesOnDevice(page)).toBe(0));
+  // By name alone: opening a database that is being deleted would make it anew.
+  await eventually(async () =>
+    expect(JSON.stringify(await page.evaluate(() => indexedDB.databases()))).not.toContain('media/'),
+  );
 });
 
 test('a file that is too large, cut off or no PDF is refused in words, and holds up nothing', async () => {

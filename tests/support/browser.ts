@@ -21,7 +21,9 @@ export async function openBrowser(server, options = DESK) {
   const browser = {
     async launch(more = {}) {
       const defaults = { executablePath: findChromium(), baseURL: server.url, locale: 'en-GB' };
-      browser.context = await chromium.launchPersistentContext(profile, { ...defaults, ...options, ...more });
+      // Without a graphics card, emulating one costs more than drawing in software.
+      const args = ['--disable-gpu', ...(options.args ?? [])];
+      browser.context = await chromium.launchPersistentContext(profile, { ...defaults, ...options, ...more, args });
       browser.context.on('weberror', (error) => errors.push(error.error()));
       [browser.page] = browser.context.pages();
       return browser.page;
