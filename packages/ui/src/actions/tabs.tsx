@@ -35,7 +35,7 @@ export function Tabs<Value extends string>({ label, tabs, value, onChange, focus
             onPress={() => onChange(tab.value)}
             style={[styles.tab, asKeys && styles.key, selected && (asKeys ? styles.selectedKey : styles.selected)]}
           >
-            <Text color={selected ? 'action' : 'secondary'} style={styles.label}>
+            <Text variant={asKeys ? 'small' : 'body'} color={selected ? 'action' : 'secondary'} style={styles.label}>
               {tab.label}
             </Text>
             {tab.count ? (
@@ -74,11 +74,11 @@ const useStyles = makeStyles(({ color, size, isOffice }) => ({
   },
   key: {
     marginBottom: 0,
-    paddingHorizontal: space(2),
+    paddingHorizontal: space(1),
     borderWidth: 1,
     borderBottomWidth: 1,
     borderRadius: size.radius,
-    minWidth: '21%',
+    minWidth: size.control,
   },
   selectedKey: { borderColor: color.action, backgroundColor: color.surface },
   label: { fontWeight: '500' },
