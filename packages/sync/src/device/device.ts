@@ -85,6 +85,7 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
     newId,
     now,
     getState: () => state,
+    idle: () => replica.idle(),
 
     subscribe(listener: () => void): () => void {
       listeners.add(listener);

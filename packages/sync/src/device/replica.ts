@@ -67,6 +67,11 @@ export class Replica {
     return new Replica(model, store, byId, onChange, items, uploads, current, newest?.position ?? 0);
   }
 
+  /** Resolves once the steps that were asked for so far have ended. */
+  idle(): Promise<void> {
+    return this.oneAtATime(() => {});
+  }
+
   /** Steps never overlap, and memory follows only once the store has succeeded. */
   step(plan: () => Step | Promise<Step>): Promise<void> {
     return this.oneAtATime(async () => {

@@ -61,6 +61,8 @@ export async function startDevice({ server, companyId, userId, role }: StoredAcc
       stopListening();
       loop.stop();
       files.stop();
+      // A save that is under way must be stored, and counted as unsent, before anything is forgotten.
+      await device.idle();
       await store.close();
       queries.clear();
       const { outbox, uploads } = device.getState();
