@@ -15,6 +15,7 @@ import { type LiveRows, type Operation, seqOf } from '../protocol';
 import { parseOrRefuse, validChanges } from '../validate';
 import { planEnqueue } from './enqueue';
 import { type Connection, Exchange, type Transport } from './exchange';
+import { createListeners } from './listeners';
 import { Replica } from './replica';
 import type { DeviceStore } from './store';
 import type { OutboxItem, Progress, Upload } from './tables';
@@ -55,7 +56,7 @@ export type Device = Awaited<ReturnType<typeof openDevice>>;
  */
 export async function openDevice({ model, store, transport, actor, nowMs, newId }: DeviceSetup) {
   const now = () => new Date(nowMs()).toISOString();
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   const replica = await Replica.open(model, store, { id: newId(), role: actor.role }, () => publish());
   const exchange = new Exchange(replica, store, transport, now, newId);
   const oneRoundAtATime = pLimit(1);
@@ -66,7 +67,7 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
     const { work: outbox, uploads, lastPosition } = replica;
     const current = role === state.actor.role ? state.actor : { ...actor, role };
     state = { actor: current, connection, outbox, uploads, lastPosition, download, syncedAt };
-    for (const listener of listeners) listener();
+    listeners.notify();
   }
 
   function planAll(intents: Intent[]) {
@@ -87,10 +88,7 @@ export async function openDevice({ model, store, transport, actor, nowMs, newId 
     getState: () => state,
     idle: () => replica.idle(),
 
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
 
     async create<E extends Entity>(entity: E, given: Creation<E>, rowId = newId()): Promise<string> {
       await replica.step(() =>

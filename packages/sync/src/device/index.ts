@@ -2,6 +2,7 @@ export { type Device, type DeviceSetup, type DeviceState, openDevice } from './d
 export type { Connection, Transport } from './exchange';
 export { keepInSync } from './keep-in-sync';
 export { keepTrying } from './keep-trying';
+export { createListeners } from './listeners';
 export type { Condition, DeviceStore, Query, StoreChange, StoredRow } from './store';
 export {
   DEVICE_ENTITIES,

@@ -1,3 +1,5 @@
+import { createListeners } from '@trades/sync/device';
+
 const STALL_MS = 60_000;
 
 export type Transfers = ReturnType<typeof watchTransfers>;
@@ -11,18 +13,12 @@ export interface Transfer {
 /** How far each running upload and download has come, by the name of its file. */
 export function watchTransfers(stopped: AbortSignal) {
   const fractions = new Map<string, number>();
-  const listeners = new Set<() => void>();
-  function publish(): void {
-    for (const listener of listeners) listener();
-  }
+  const listeners = createListeners();
 
   return {
     fractionOf: (name: string) => fractions.get(name),
 
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
 
     async run<Value>(name: string, work: (transfer: Transfer) => Promise<Value>): Promise<Value> {
       if (stopped.aborted) throw new Error('The account’s files are closed');
@@ -33,7 +29,7 @@ export function watchTransfers(stopped: AbortSignal) {
         clearTimeout(timer);
         timer = setTimeout(abort, STALL_MS);
         fractions.set(name, Math.min(1, doneBytes / totalBytes));
-        publish();
+        listeners.notify();
       }
 
       stopped.addEventListener('abort', abort);
@@ -43,7 +39,7 @@ export function watchTransfers(stopped: AbortSignal) {
         clearTimeout(timer);
         stopped.removeEventListener('abort', abort);
         fractions.delete(name);
-        publish();
+        listeners.notify();
       }
     },
   };

@@ -1,5 +1,6 @@
 import type { Entity } from '@trades/kernel';
 import type { Device } from '@trades/sync/device';
+import { createListeners } from '@trades/sync/device';
 import pLimit from 'p-limit';
 import type { useDraft } from './drafts';
 
@@ -27,7 +28,7 @@ export function createEdits(
   device: Pick<Device, 'patch'>,
   kept: ReturnType<typeof useDraft>,
 ) {
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   const oneAtATime = pLimit(1);
   let all = (kept.read().edits ?? []) as readonly Edit[];
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -36,7 +37,7 @@ export function createEdits(
   function replace(next: readonly Edit[]): void {
     all = next;
     const edits = unsaved().map(({ failure: _failure, ...edit }) => edit);
-    for (const listener of listeners) listener();
+    listeners.notify();
     kept.write(edits.length > 0 ? { edits } : {});
   }
 
@@ -67,10 +68,7 @@ export function createEdits(
     save,
     getAll: () => all,
 
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
 
     set(rowId: string, field: string, value: unknown): void {
       clearTimeout(timer);

@@ -1,6 +1,6 @@
 import { logOut } from '@trades/domain/accounts/api';
 import type { Session } from '@trades/domain/accounts/session';
-import { type DeviceState, dueUploads, isStuck } from '@trades/sync/device';
+import { createListeners, type DeviceState, dueUploads, isStuck } from '@trades/sync/device';
 import pLimit from 'p-limit';
 import { pushChoice } from '../push/choice';
 import { type Client, createClient } from '../server/client';
@@ -25,14 +25,14 @@ const isHandingInFiles = (state: DeviceState) =>
 
 /** Who is signed in on this device, from the app's start to signing out. */
 export function createSessions() {
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   const oneAtATime = pLimit(1);
   let state: SessionState = { account: readAccount() };
 
   function set(next: SessionState): void {
     if (next.account && next.account !== state.account) writeAccount(next.account);
     state = next;
-    for (const listener of listeners) listener();
+    listeners.notify();
   }
 
   async function open(account: StoredAccount, accessToken?: string): Promise<void> {
@@ -77,10 +77,7 @@ export function createSessions() {
   return {
     getState: () => state,
 
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
 
     /** Opens the stored account's database, with no need for the network. */
     resume: () =>
