@@ -1,11 +1,12 @@
 import { listRegions } from '@trades/domain/absences/api';
+import { DAY_MS } from '@trades/domain/calendar/dates';
 import { company } from '@trades/domain/company/company';
 import { query, type ServerPart } from '@trades/sync/server';
 import { sql } from 'drizzle-orm';
 import type { Feature, Services } from '../../platform/feature';
 import { fillHolidays, holidayChanges, regionsOf } from './holidays';
 
-const REFILL_INTERVAL_MS = 24 * 60 * 60_000;
+const REFILL_INTERVAL_MS = DAY_MS;
 
 const followRegion: ServerPart = {
   concerns: (operation) =>

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Account, account, type Session } from '@trades/domain/accounts/session';
+import { DAY_MS } from '@trades/domain/calendar/dates';
 import { refuse } from '@trades/kernel';
 import type { Database } from '@trades/sync/server';
 import { and, eq, lt, lte } from 'drizzle-orm';
@@ -13,7 +14,7 @@ const ACCESS_TOKEN = { purpose: 'access', lifetimeMs: 15 * 60_000, claims: z.obj
 
 export const REFRESH_TOKEN = {
   purpose: 'refresh',
-  lifetimeMs: 180 * 24 * 60 * 60_000,
+  lifetimeMs: 180 * DAY_MS,
   claims: z.object({ sid: z.uuid(), generation: z.int() }),
 };
 

@@ -1,4 +1,5 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
+import { DAY_MS } from '@trades/domain/calendar/dates';
 import { company } from '@trades/domain/company/company';
 import { type Invitation, type InvitationOffer, invitation } from '@trades/domain/team/invitation';
 import { user } from '@trades/domain/team/user';
@@ -8,6 +9,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { v7 as newId } from 'uuid';
 import type { Services } from '../../platform/feature';
+import { sha256 } from '../../platform/files/store';
 
 export const INVITATION_LIFETIME_DAYS = 14;
 
@@ -19,12 +21,11 @@ export const invitationTokens = pgTable('invitation_tokens', {
 
 export type Invitee = Pick<Invitation, 'email' | 'role'> & { name?: string };
 
-const hashOf = (token: string) => createHash('sha256').update(token).digest('hex');
 const isOpen = ({ expiresAt }: Invitation) => Date.parse(expiresAt) > Date.now();
 
 async function addToken(db: Database, companyId: string, invitationId: string): Promise<string> {
   const token = randomBytes(24).toString('base64url');
-  await db.insert(invitationTokens).values({ tokenHash: hashOf(token), companyId, invitationId });
+  await db.insert(invitationTokens).values({ tokenHash: sha256(token), companyId, invitationId });
   return token;
 }
 
@@ -42,7 +43,7 @@ export async function openInvitation(
 ) {
   // Accounts in other companies are not looked at, or an admin could find out who has one.
   if ((await tx.list(user, { email })).length > 0) refuse('team.alreadyMember', { fields: ['email'] });
-  const expiresAt = new Date(Date.parse(now) + INVITATION_LIFETIME_DAYS * 24 * 60 * 60_000).toISOString();
+  const expiresAt = new Date(Date.parse(now) + INVITATION_LIFETIME_DAYS * DAY_MS).toISOString();
   const [earlier] = await tx.list(invitation, { email });
   const row = { id: earlier?.id ?? newId(), email, name: name ?? '', role, inviterId, expiresAt };
   await (earlier ? tx.update(invitation, row.id, row) : tx.insert(invitation, row));
@@ -59,7 +60,7 @@ export async function invitationByToken(db: Database, read: (companyId: string) 
   const [known] = await db
     .select()
     .from(invitationTokens)
-    .where(eq(invitationTokens.tokenHash, hashOf(token)));
+    .where(eq(invitationTokens.tokenHash, sha256(token)));
   const found = known && (await read(known.companyId).find(invitation, known.invitationId));
   return found && isOpen(found) ? { ...found, companyId: known.companyId } : refuse('link.invalid');
 }
