@@ -7,7 +7,7 @@ import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
 import { HOUSE_OWNER } from '../support/drafts';
-import { press } from '../support/gestures';
+import { choose, press, select } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
 
@@ -18,11 +18,6 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const holds = (person, entity, rows) => eventually(async () => expect(await person.rows(entity)).toMatchObject(rows));
-
-async function choose(page, name) {
-  await press(page, 'More actions');
-  await page.getByRole('menuitem', { name }).click();
-}
 
 test('offline, the office makes a project with a new customer, gives out tasks and plans the crew', async () => {
   const admin = await setUpFirm(server);
@@ -54,8 +49,7 @@ test('offline, the office makes a project with a new customer, gives out tasks a
 
   await page.getByLabel('New task').pressSequentially('Order paint\nBook the lift\n');
   await page.getByRole('checkbox', { name: 'Book the lift', exact: true }).waitFor();
-  await page.getByRole('combobox', { name: 'Assigned to: Order paint' }).click();
-  await page.getByRole('option', { name: 'Jonas Weber' }).click();
+  await select(page, 'Assigned to: Order paint', 'Jonas Weber');
   await press(page, 'Suggested tasks');
   await page.getByRole('checkbox', { name: 'Paint ceilings' }).click();
   await press(page, 'Add 6 tasks');
@@ -63,8 +57,7 @@ test('offline, the office makes a project with a new customer, gives out tasks a
 
   await page.getByRole('tab', { name: 'Crew' }).click();
   await press(page, 'Plan a person');
-  await page.getByRole('combobox', { name: 'Person' }).click();
-  await page.getByRole('option', { name: 'Jonas Weber' }).click();
+  await select(page, 'Person', 'Jonas Weber');
   await page.getByLabel('First day').fill('2031-03-14');
   await page.getByLabel('Last day').fill('2031-03-17');
   await page.keyboard.press('Enter');
@@ -106,19 +99,19 @@ test('searching ignores case and accents, and deleting keeps whatever has histor
   await holds(admin, task, []);
   await press(page, 'Undo');
   await holds(admin, task, [{ title: 'Return the key', dueDate: '2025-01-10' }]);
-  await choose(page, 'Delete');
+  await choose(page, 'More actions', 'Delete');
   await press(page, 'Delete');
   await holds(admin, project, [{ title: 'Kitchen' }]);
   await page.waitForURL(({ pathname }) => pathname === '/projects');
 
   await page.getByRole('link', { name: 'Customers' }).click();
   await page.getByRole('row', { name: 'Anna Huber' }).click();
-  await choose(page, 'Delete');
+  await choose(page, 'More actions', 'Delete');
   await press(page, 'Delete');
   await page.waitForURL(({ pathname }) => pathname === '/customers');
   await page.getByRole('searchbox').fill('cafe');
   await page.getByRole('row', { name: 'Café Weiß' }).click();
-  await choose(page, 'Delete');
+  await choose(page, 'More actions', 'Delete');
   await page.getByText('Archived instead').waitFor();
   await holds(admin, customer, [{ name: 'Café Weiß', archived: true }]);
   await page.getByRole('radio', { name: 'Archived' }).click();

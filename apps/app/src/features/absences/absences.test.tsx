@@ -3,8 +3,7 @@ import { absence } from '@trades/domain/absences/absence';
 import { leaveEntitlement } from '@trades/domain/absences/entitlement';
 import { overtimeAdjustment } from '@trades/domain/timesheets/adjustment';
 import { allSent, newFirm, openApp, setOnline } from '../../../../../tests/support/phone';
-
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }), { preventDefault() {} });
+import { fill, press } from '../../../../../tests/support/phone-gestures';
 
 test('with no signal, a worker sees their overtime and what a request costs, and sends it later', async () => {
   const { admin, worker } = await newFirm();
@@ -15,13 +14,13 @@ test('with no signal, a worker sees their overtime and what a request costs, and
   await setOnline(false);
 
   await screen.findByText('Overtime: +12:30 h');
-  await press('link', /Absences/);
-  await press('button', 'Request absence');
-  fireEvent.changeText(await screen.findByLabelText('First day'), '2100-03-04');
+  await press(/Absences/, 'link');
+  await press('Request absence');
+  await fill({ 'First day': '2100-03-04' });
   fireEvent.changeText(screen.getByLabelText('Last day'), '2100-03-08');
-  await press('checkbox', 'Only half of the last day');
+  await press('Only half of the last day', 'checkbox');
   await screen.findByText(/2[.,]5 working days\. Left for 2100 after all requests: 27[.,]5 days/);
-  await press('button', 'Send request');
+  await press('Send request');
   await screen.findByLabelText('Not sent yet');
 
   await setOnline(true);

@@ -5,12 +5,11 @@ import { user } from '@trades/domain/team/user';
 import { getItemAsync } from 'expo-secure-store';
 import { Storage } from 'expo-sqlite/kv-store';
 import { allSent, newFirm, startApp } from '../../../../../tests/support/phone';
+import { fill } from '../../../../../tests/support/phone-gestures';
 import { appLink, readServerAddress } from './links';
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
 async function submit(label, text) {
-  await type(label, text);
+  await fill({ [label]: text });
   fireEvent(screen.getByLabelText(label), 'submitEditing');
 }
 
@@ -23,7 +22,7 @@ test('a phone asks for its server, signs in, and keeps its token in the secure s
   await screen.findByText(/This is not a Trades server/);
   await submit('Server address or invitation link', url);
 
-  await type('E-mail address', worker.email);
+  await fill({ 'E-mail address': worker.email });
   expect(screen.getByText(url)).toBeVisible();
   await submit('Password', password);
   await allSent();

@@ -3,12 +3,11 @@ import { readMark } from '@trades/domain/chat/channel';
 import { chatMessage } from '@trades/domain/chat/message';
 import { siteFor } from '../../../../../tests/support/media';
 import { allSent, newFirm, openApp, setOnline } from '../../../../../tests/support/phone';
-
-const press = (element) => fireEvent.press(element, { preventDefault() {} });
+import { tap } from '../../../../../tests/support/phone-gestures';
 
 function send(text) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  press(screen.getByRole('button', { name: 'Send' }));
+  tap(screen.getByRole('button', { name: 'Send' }));
 }
 
 test('with no signal a worker reads and answers; the answer is pending, then delivered, and a failed one is retried', async () => {
@@ -19,8 +18,8 @@ test('with no signal a worker reads and answers; the answer is pending, then del
   await waitFor(() => expect(screen.getAllByLabelText('1 unread message').length).toBe(2));
   await setOnline(false);
 
-  press(screen.getByText('Stairwell'));
-  press(await screen.findByText('Chat'));
+  tap(screen.getByText('Stairwell'));
+  tap(await screen.findByText('Chat'));
   await screen.findByText('Anything missing?');
   await waitFor(() => expect(screen.queryAllByLabelText('1 unread message').length).toBe(0));
   await allSent();
@@ -39,7 +38,7 @@ test('with no signal a worker reads and answers; the answer is pending, then del
   await screen.findByText('Not delivered');
   await screen.findByText('Bring 50 m');
   await setOnline(true);
-  press(screen.getByRole('button', { name: 'Retry' }));
+  tap(screen.getByRole('button', { name: 'Retry' }));
   await waitFor(() => expect(screen.getAllByText('Delivered').length).toBe(2));
   const numbers = Object.fromEntries((await admin.rows(chatMessage)).map(({ text, number }) => [number, text]));
   expect(numbers).toEqual({ 1: 'Anything missing?', 2: 'The cable is short', 3: 'Bring 50 m' });

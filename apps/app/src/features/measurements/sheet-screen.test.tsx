@@ -3,13 +3,8 @@ import { documentLine, inOrder } from '@trades/domain/invoicing/line';
 import { measurement } from '@trades/domain/measurements/measurement';
 import { addSite } from '../../../../../tests/support/measurements';
 import { allSent, newFirm, openApp, setOnline } from '../../../../../tests/support/phone';
+import { fill, press } from '../../../../../tests/support/phone-gestures';
 import { sheetPath, sheetsPath } from './paths';
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-
-async function fill(values, scope = screen) {
-  for (const [label, text] of Object.entries(values)) fireEvent.changeText(await scope.findByLabelText(label), text);
-}
 
 test('a worker measures with no signal, and the office copies the rows to a quote without prices', async () => {
   const { admin, worker } = await newFirm();

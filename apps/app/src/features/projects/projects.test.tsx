@@ -4,8 +4,7 @@ import { project } from '@trades/domain/projects/project';
 import { task } from '@trades/domain/projects/task';
 import { Linking, Platform } from 'react-native';
 import { allSent, newFirm, openApp, setOnline } from '../../../../../tests/support/phone';
-
-const press = (element) => fireEvent.press(element, { preventDefault() {} });
+import { press, tap } from '../../../../../tests/support/phone-gestures';
 
 test('with no signal, a worker opens their project, finds the way, and adds and ticks tasks', async () => {
   const { admin, worker } = await newFirm();
@@ -15,16 +14,16 @@ test('with no signal, a worker opens their project, finds the way, and adds and 
   await openApp(worker, '/projects');
   await setOnline(false);
 
-  press(await screen.findByText('Stairwell'));
-  press(await screen.findByRole('link', { name: 'Directions' }));
+  tap(await screen.findByText('Stairwell'));
+  await press('Directions', 'link');
   const map = { ios: 'https://maps.apple.com/?q=Altweg%201', android: 'geo:0,0?q=Altweg%201' }[Platform.OS];
   expect(Linking.openURL).toHaveBeenCalledWith(map);
 
-  press(await screen.findByRole('checkbox', { name: 'Prime' }));
+  await press('Prime', 'checkbox');
   fireEvent.changeText(screen.getByLabelText('New task'), 'Buy tape');
   fireEvent(screen.getByLabelText('New task'), 'submitEditing');
   await screen.findByRole('checkbox', { name: 'Buy tape' });
-  await waitFor(() => expect(screen.getAllByLabelText('Not sent yet')).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByLabelText('Not sent yet').length).toBe(2));
 
   await setOnline(true);
   await allSent();

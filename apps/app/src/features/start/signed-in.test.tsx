@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { company } from '@trades/domain/company/company';
 import { Storage } from 'expo-sqlite/kv-store';
 import { newFirm, openApp, setOnline, startApp } from '../../../../../tests/support/phone';
+import { press } from '../../../../../tests/support/phone-gestures';
 
 test('a phone opens offline from its own database, and hears of changes once it is back', async () => {
   const { admin, worker } = await newFirm();
@@ -22,7 +23,7 @@ test('signing out takes that person’s drafts off the phone', async () => {
   const [own, colleagues] = [worker, admin].map(({ userId }) => `draft/${userId}/time/new`);
   for (const key of [own, colleagues]) Storage.setItemSync(key, '{"note":"Key is under the mat"}');
   await openApp(worker, '/more');
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await press('Sign out');
 
   await waitFor(() => expect(JSON.parse(Storage.getItemSync('account')).owesLogout).toBe(false));
   const drafts = Storage.getAllKeysSync().filter((key) => key.startsWith('draft/'));
