@@ -3,7 +3,7 @@ import { dateIn } from '@trades/domain/calendar/zone';
 import { Inline, makeStyles, space, Text, useTheme } from '@trades/ui';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useFormat, useTexts } from '../../platform/language';
+import { joined, useFormat, useTexts } from '../../platform/language';
 import { useActor, useCompany } from '../../platform/session/device-context';
 import { DeliveryMark, UnsentActions } from './delivery';
 import { MessagePhotos } from './message-photos';
@@ -29,7 +29,7 @@ export const MessageRow = memo(function MessageRow({ message, previous, author, 
   const startsDay = !previous || dateIn(previous.writtenAt, timeZone) !== date;
   const startsTurn = startsDay || isFirstNew || previous.authorId !== authorId;
   const dayName = () => ({ [today]: t('today'), [addDays(today, -1)]: t('yesterday') })[date] ?? format.date(date);
-  const heading = [startsDay && dayName(), isFirstNew && t('new')].filter(Boolean).join(' · ');
+  const heading = joined(startsDay && dayName(), isFirstNew && t('new'));
 
   return (
     <View role="listitem" style={[styles.row, startsTurn && styles.turn]}>

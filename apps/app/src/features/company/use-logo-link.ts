@@ -9,8 +9,7 @@ export function useLogoLink() {
   const { id, logoHash } = useCompany();
   return useQuery({
     queryKey: ['logo', logoHash],
-    queryFn: async () =>
-      client.server + (await client.call(linkFile, { entity: company.name, id, field: 'logoHash' })).path,
+    queryFn: () => client.link(linkFile, { entity: company.name, id, field: 'logoHash' }),
     enabled: logoHash !== null,
     // The link is short-lived.
     gcTime: 0,

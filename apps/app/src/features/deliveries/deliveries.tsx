@@ -3,7 +3,7 @@ import { present } from '@trades/domain/invoicing/print/voice';
 import { Button, Inline, Section, Stack, Text } from '@trades/ui';
 import { useState } from 'react';
 import { FormDialog, FormText, useForm } from '../../platform/forms';
-import { useExplain, useFormat, useTexts } from '../../platform/language';
+import { joined, useExplain, useFormat, useTexts } from '../../platform/language';
 import { useCompany, useIsUnsent } from '../../platform/session/device-context';
 import { DeliveryStatus } from './delivery-status';
 import { NoMail } from './no-mail';
@@ -62,9 +62,7 @@ function Mailing({ id, recipient, state, cause, answer, requestedAt, attemptedAt
         </Text>
       )}
       <Text variant="small" color="secondary">
-        {isUnsent
-          ? t('willSend')
-          : present(format.dateTime(attemptedAt ?? requestedAt), state !== 'accepted' && answer).join(' · ')}
+        {isUnsent ? t('willSend') : joined(format.dateTime(attemptedAt ?? requestedAt), state !== 'accepted' && answer)}
       </Text>
     </Stack>
   );

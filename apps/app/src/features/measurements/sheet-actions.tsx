@@ -35,7 +35,7 @@ export function SheetActions({ sheet }: { sheet: Sheet }) {
 
   async function findPdf() {
     await catchUp(device);
-    return client.server + (await client.call(linkSheetPdf, { id })).path;
+    return client.link(linkSheetPdf, { id });
   }
 
   async function copy() {

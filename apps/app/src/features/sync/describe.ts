@@ -6,6 +6,7 @@ import type { Changes, Entity } from '@trades/kernel';
 import { type DeviceStore, type OutboxItem, shadow } from '@trades/sync/device';
 import type { Operation } from '@trades/sync/protocol';
 import { LANGUAGE_OPTIONS } from '../../platform/language';
+import { joined } from '../../platform/language/joined';
 import { texts } from './texts';
 import { type Topic, verbOf } from './topic';
 import { topicOf, topicOfEntity } from './topics';
@@ -48,7 +49,7 @@ async function recall({ store, outbox }: Sources, entity: Entity, id: string): P
 
 async function nameOf(sources: Sources, topic: Topic, row: Changes): Promise<string> {
   const parts = await Promise.all(topic.namedBy.map((name) => spell(sources, topic, name, row[name])));
-  return parts.filter(Boolean).join(' · ');
+  return joined(...parts);
 }
 
 async function spell(sources: Sources, topic: Topic, name: string, value: unknown): Promise<string> {

@@ -4,7 +4,7 @@ import type { Invitation } from '@trades/domain/team/invitation';
 import { Avatar, ConfirmDialog, ListRow, Menu, Status } from '@trades/ui';
 import { useState } from 'react';
 import { useAction } from '../../platform/forms';
-import { useFormat, useTexts } from '../../platform/language';
+import { joined, useFormat, useTexts } from '../../platform/language';
 import { useCompany, useOpenDevice } from '../../platform/session/device-context';
 import type { SecretLink } from './link-dialog';
 import { texts } from './texts';
@@ -30,7 +30,7 @@ export function InvitationRow({ invitation, onLink }: { invitation: Invitation; 
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={[t(`role.${role}`), name !== email && email, !expired && until].filter(Boolean).join(' · ')}
+        subtitle={joined(t(`role.${role}`), name !== email && email, !expired && until)}
         trailing={expired && <Status tone="waiting" label={t('expired')} />}
         after={
           <Menu

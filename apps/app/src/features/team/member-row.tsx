@@ -3,7 +3,7 @@ import { changeMember } from '@trades/domain/team/change-member';
 import type { User } from '@trades/domain/team/user';
 import { Avatar, ListRow, Menu, SyncMark } from '@trades/ui';
 import { useAction } from '../../platform/forms';
-import { useTexts } from '../../platform/language';
+import { joined, useTexts } from '../../platform/language';
 import { useActor, useIsUnsent, useOpenDevice } from '../../platform/session/device-context';
 import type { SecretLink } from './link-dialog';
 import { texts } from './texts';
@@ -38,7 +38,7 @@ export function MemberRow({ member: { id, name, email, role, active }, onRename,
     <ListRow
       leading={<Avatar name={name} />}
       title={isSelf ? t('you', { name }) : name}
-      subtitle={[t(`role.${role}`), email].filter(Boolean).join(' · ')}
+      subtitle={joined(t(`role.${role}`), email)}
       trailing={unsent && <SyncMark state="waiting" label={t('unsent')} />}
       after={
         <Menu

@@ -63,7 +63,7 @@ function Exports({ userId }: { userId: string | null }) {
 
   const find = (format: 'pdf' | 'xlsx') => async () => {
     await catchUp(device);
-    return client.server + (await client.call(linkTimesheets, { month, userId, language, format })).path;
+    return client.link(linkTimesheets, { month, userId, language, format });
   };
   const items = [
     { label: t('xlsx'), icon: 'download' as const, onPress: () => act(() => downloadFile(find('xlsx'))) },

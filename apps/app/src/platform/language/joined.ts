@@ -1,2 +1,2 @@
 /** The parts that are there, on one line. */
-export const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+export const joined = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');

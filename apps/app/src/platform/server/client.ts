@@ -1,5 +1,7 @@
 import { refreshSession } from '@trades/domain/accounts/api';
+import type { Endpoint } from '@trades/domain/endpoint';
 import type { Transport } from '@trades/sync/device';
+import type * as z from 'zod';
 import { refreshToken } from '../storage/secrets';
 import { type Answer, caller, type Request, send } from './send';
 
@@ -37,5 +39,14 @@ export function createClient(server: string, userId: string, firstAccessToken?: 
       request({ method: 'GET', path: `/sync/pull?${new URLSearchParams({ protocol: `${protocol}`, ...rest })}` }),
   };
 
-  return { server, transport, call: caller(request), accessToken: () => accessToken };
+  const call = caller(request);
+
+  /** Asks for a signed link, and gives its whole address. */
+  async function link<E extends Endpoint & { response: z.ZodType<{ path: string }> }>(
+    ...wanted: Parameters<typeof call<E>>
+  ): Promise<string> {
+    return server + (await call<E>(...wanted)).path;
+  }
+
+  return { server, transport, call, link, accessToken: () => accessToken };
 }
