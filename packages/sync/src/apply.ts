@@ -6,12 +6,7 @@ import { parseOrRefuse, validChanges } from './validate';
 type Edit = Exclude<Operation, { kind: 'command' }>;
 
 /** Picks those of a patch's changes that win against concurrent edits. */
-export type Merge = (
-  entity: Entity,
-  patch: Extract<Operation, { kind: 'patch' }>,
-  changes: Changes,
-  row: Row,
-) => Changes;
+type Merge = (entity: Entity, patch: Extract<Operation, { kind: 'patch' }>, changes: Changes, row: Row) => Changes;
 
 /** What an operation means. The device and the server both run this; only the server has a `merge`. */
 export async function applyOperation(model: Model, context: Context, operation: Operation, merge?: Merge) {

@@ -1,4 +1,4 @@
-export { Button, type ButtonProps } from './actions/button';
+export { Button } from './actions/button';
 export { Link } from './actions/link';
 export { Tabs } from './actions/tabs';
 export { Touchable } from './actions/touchable';

@@ -9,7 +9,7 @@ import { explainAs, OperatorError } from './operator-error';
 import { SECRET_LENGTH_MIN, type Settings } from './settings';
 
 /** Each purpose signs with a key of its own, so that no token can pass for another kind. */
-export interface TokenKind<Claims> {
+interface TokenKind<Claims> {
   purpose: string;
   lifetimeMs: number;
   claims: z.ZodType<Claims>;

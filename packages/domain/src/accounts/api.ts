@@ -6,7 +6,7 @@ import { invitationOffer } from '../team/invitation';
 import { user } from '../team/user';
 import { linkToken, newPassword, session, sessionWish, typedPassword } from './session';
 
-export const signInCode = compactCode.regex(/^\d{6}$/, 'input.code');
+const signInCode = compactCode.regex(/^\d{6}$/, 'input.code');
 
 const mailWish = z.object({
   email: emailAddress,
@@ -26,7 +26,7 @@ export const describeServer = endpoint({
 });
 
 /** What is left out comes from `countryDefaults`. */
-export const newCompany = company.schema
+const newCompany = company.schema
   .omit({ id: true, logoHash: true, mailReady: true })
   .partial()
   .required({ name: true, trades: true, country: true });

@@ -48,7 +48,7 @@ const plainProfile = (country: string): Profile => ({
   vat: [],
 });
 
-export const DOCUMENT_PREFIXES = {
+const DOCUMENT_PREFIXES = {
   de: { quotePrefix: 'AN', invoicePrefix: 'RE', progressPrefix: 'AR', finalPrefix: 'SR', cancellationPrefix: 'ST' },
   en: { quotePrefix: 'Q', invoicePrefix: 'INV', progressPrefix: 'PI', finalPrefix: 'FI', cancellationPrefix: 'CN' },
 } satisfies Record<Language, Partial<Company>>;

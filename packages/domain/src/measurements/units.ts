@@ -3,7 +3,7 @@ import type { Trade } from '../company/company';
 import type { Language } from '../company/contact';
 
 /** Codes of UN/ECE Recommendation 20, which e-invoices require. */
-export const UNITS = ['H87', 'HUR', 'MTR', 'MTK', 'MTQ', 'LS', 'LTR', 'KGM', 'DAY', 'KMT', 'SET', 'C62'] as const;
+const UNITS = ['H87', 'HUR', 'MTR', 'MTK', 'MTQ', 'LS', 'LTR', 'KGM', 'DAY', 'KMT', 'SET', 'C62'] as const;
 export type Unit = (typeof UNITS)[number];
 
 export const isUnit = (code: string): code is Unit => UNITS.some((unit) => unit === code);

@@ -20,7 +20,7 @@ import { Replica } from './replica';
 import type { DeviceStore } from './store';
 import type { OutboxItem, Progress, Upload } from './tables';
 
-export interface DeviceSetup {
+interface DeviceSetup {
   model: Model;
   store: DeviceStore;
   transport: Transport;

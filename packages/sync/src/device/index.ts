@@ -1,4 +1,4 @@
-export { type Device, type DeviceSetup, type DeviceState, openDevice } from './device';
+export { type Device, type DeviceState, openDevice } from './device';
 export type { Connection, Transport } from './exchange';
 export { keepInSync } from './keep-in-sync';
 export { keepTrying } from './keep-trying';

@@ -10,7 +10,7 @@ import type { Caller } from './parts';
 import type { Receipt } from './receipts';
 import { entitiesFor, readTable } from './visible';
 
-export interface PushSetup extends Rules {
+interface PushSetup extends Rules {
   db: Database;
   nowMs(): number;
   onFault(error: unknown): void;

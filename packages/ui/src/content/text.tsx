@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { makeStyles, useTheme } from '../theme/theme';
 import type { Ink, Theme } from '../theme/tokens';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof Theme['type'];
   color?: Ink;
   strong?: boolean;

@@ -21,7 +21,7 @@ import { space } from '../theme/tokens';
 const BRIEF_MS = 4000;
 const LONG_MS = 10_000;
 
-export interface Toast {
+interface Toast {
   text: string;
   tone?: 'done' | 'problem';
   onUndo?(): unknown;

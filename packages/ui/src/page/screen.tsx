@@ -17,7 +17,7 @@ interface PageProps {
   children?: ReactNode;
 }
 
-export interface ScreenProps extends PageProps {
+interface ScreenProps extends PageProps {
   /** The path of the screen above this one. */
   back?: string;
   /** In the head. A phone has room for two icons. */

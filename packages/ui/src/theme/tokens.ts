@@ -20,7 +20,7 @@ const light = {
   shadow: '#11141829',
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 
 const dark: Palette = {
   surface: '#14171C',

@@ -2,7 +2,7 @@ export { DeleteButton } from './delete-button';
 export * from './fields';
 export { Form, FormDialog } from './form';
 export { timeOfDay } from './spell-time';
-export { DateField, DecimalField, TimeField } from './spelled-fields';
+export { DateField, DecimalField } from './spelled-fields';
 export { useAction } from './use-action';
 export { useDeletion } from './use-deletion';
 export { type Fix, useFix } from './use-fix';

@@ -37,7 +37,7 @@ export async function send(server: string, { method, path, body }: Request, acce
 }
 
 /** Calls an endpoint. Whatever goes wrong is thrown as a `Refusal`, which every form can show. */
-export type Call = <E extends Endpoint>(
+type Call = <E extends Endpoint>(
   endpoint: E,
   ...body: BodyOf<E> extends undefined ? [] : [BodyOf<E>]
 ) => Promise<ResponseOf<E>>;

@@ -9,7 +9,7 @@ import { refreshToken } from '../storage/secrets';
 import { type RunningDevice, startDevice } from './start-device';
 import { readAccount, type StoredAccount, writeAccount } from './stored-account';
 
-export interface SessionState {
+interface SessionState {
   /** The current account, or the last one if it has `ended`. */
   account?: StoredAccount;
   /** Present once the signed-in account's database is open. */

@@ -11,7 +11,7 @@ import { secretLink } from '../../platform/settings';
 import { fillHolidays } from '../absences/holidays';
 import { addAccount, hashPassword } from './accounts';
 
-export interface Founding {
+interface Founding {
   name: string;
   email: string;
   password: string;

@@ -6,7 +6,7 @@ import type { Feature } from '../../platform/feature';
 // DATEV's debtor accounts begin here, so a customer's number can be their account at the tax adviser's.
 const DEBTOR_RANGE_START = 10_000;
 
-export async function numberCustomer({ tx, db }: Commit, companyId: string, id: string): Promise<void> {
+async function numberCustomer({ tx, db }: Commit, companyId: string, id: string): Promise<void> {
   await tx.update(customer, id, { number: DEBTOR_RANGE_START + (await drawNumber(db, companyId, 'customer')) });
 }
 
