@@ -232,3 +232,11 @@ test('a report that was changed since the office saw it is not mailed, even if i
   expect(await office.rows(delivery)).toMatchObject([{ state: 'failed', cause: 'report.changedMeanwhile' }]);
   expect(smtp.sentTo(office.inbox)).toEqual([]);
 });
+
+test('a mail stops waiting for a photo that is deleted, and says that the report has changed', async () => {
+  const { office, worker, ...site } = await finalReport();
+  const photoId = await site.addPhoto('Never uploaded');
+  await site.mail();
+  await remove(worker, photo, photoId).then(server.jobsSettled);
+  expect(await office.rows(delivery)).toMatchObject([{ state: 'failed', cause: 'report.changedMeanwhile' }]);
+});

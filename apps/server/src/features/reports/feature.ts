@@ -39,6 +39,11 @@ export const reportsFeature: Feature = (services) => ({
   },
   parts: [
     strayPhotoPart,
+    // A mail that waits for a deleted photo's file would wait in silence.
+    {
+      concerns: (operation) => operation.kind === 'delete' && operation.entity === photo.name,
+      run: (context) => releaseMail(context, context.actor.companyId, services.jobs, filesOfMailing),
+    },
     afterCommand(sendReport, (context, { id }) => queueWithFiles(context, services.jobs, id, filesOfMailing)),
   ],
   onFileStored: (commit, companyId) => releaseMail(commit, companyId, services.jobs, filesOfMailing),
