@@ -1,6 +1,7 @@
 import { company } from '@trades/domain/company/company';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, openBrowser } from '../support/browser';
+import { press } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { setUpFirm } from '../support/server-builders';
 
@@ -27,11 +28,30 @@ test('the app opens with no network, and hears of changes once it is back', asyn
   await page.getByText('Office · Brandt & Töchter').waitFor();
 });
 
+test('an open page goes on working once an update has taken its chunks away', async () => {
+  const browser = await openApp(server, await setUpFirm(server), DESK, '/projects');
+  const { context, page } = browser;
+  await page.waitForFunction(() => {
+    const fetched = performance.getEntriesByType('resource').map(({ name }) => name);
+    return ['/calendar-', '/further-screens-'].every((chunk) => fetched.some((name) => name.includes(chunk)));
+  });
+  await browser.goOffline();
+  await page.evaluate(async () => Promise.all((await caches.keys()).map((name) => caches.delete(name))));
+  await context.route('**/_expo/**', (route) => route.fulfill({ status: 404 }));
+
+  await page.getByRole('navigation').getByRole('link', { name: 'Customers' }).click();
+  await page.getByRole('button', { name: 'New customer' }).first().waitFor();
+  await page.getByRole('navigation').getByRole('link', { name: 'Projects' }).click();
+  await page.getByRole('button', { name: 'New project' }).first().click();
+  await page.getByRole('button', { name: 'Calendar' }).first().click();
+  await press(page, 'Next month');
+});
+
 test('a second tab takes over with “Use here”, and the first gets its turn back', async () => {
   const { context, page: first } = await openApp(server, await setUpFirm(server), DESK, '/more');
   const second = await context.newPage();
   await second.goto('/more');
-  await second.getByRole('button', { name: 'Use here' }).click();
+  await press(second, 'Use here');
   await allSent(second);
   await first.getByRole('button', { name: 'Use here' }).waitFor();
 

@@ -7,7 +7,7 @@ import { isAdmin } from '@trades/kernel';
 import { Button, Columns, Inline, Menu, Notice, Screen, Stack, Text, useTheme } from '@trades/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { Fragment, useLayoutEffect, useMemo, useState } from 'react';
-import { RecorderDialog } from '../../platform/audio/recorder-dialog';
+import { RecorderDialog } from '../../platform/audio/deferred';
 import type { Edits } from '../../platform/forms/edits';
 import { Stranded } from '../../platform/forms/stranded';
 import { useEdits } from '../../platform/forms/use-edits';

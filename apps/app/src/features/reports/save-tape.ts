@@ -16,7 +16,7 @@ export async function saveTape({ device, store, files }: OpenDevice, tape: Tape)
     if (!row) refuse('report.recordingStranded');
     await device.create(
       reportRecording,
-      { ...partOf(row), durationMs, audio: await files.add(RECORDING, toFile()) },
+      { ...partOf(row), durationMs, audio: await files.add(RECORDING, await toFile()) },
       id,
     );
   }

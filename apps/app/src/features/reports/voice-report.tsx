@@ -2,7 +2,7 @@ import { project } from '@trades/domain/projects/project';
 import { Button, Select } from '@trades/ui';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { RecorderDialog } from '../../platform/audio/recorder-dialog';
+import { RecorderDialog } from '../../platform/audio/deferred';
 import { useCount } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { clearUrlState, useUrlState } from '../../platform/navigation/url-state';

@@ -7,6 +7,8 @@ import { useTexts } from '../../platform/language';
 import { SessionProvider } from '../../platform/session/session-context';
 import { InterfaceProvider } from '../shell/interface-provider';
 import { texts } from './texts';
+// A route is read only when it is first opened, which is too late to fetch its screen.
+import './deferred';
 
 export function Root() {
   useEffect(prepareOfflineStart, []);

@@ -1,8 +1,8 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import { writeWavHeader } from '@siteed/audio-studio';
 import { RECORDING_MS_MAX } from '@trades/domain/media/kinds';
 import type { Bytes, Entry, Vault } from '../files/shelf';
 import { readBytes } from '../files/vault';
+import { toWav } from './deferred';
 import { SAMPLE_RATE, toPcm } from './sound';
 
 const TYPE = 'audio/wav';
@@ -16,7 +16,7 @@ export interface Tape {
   subjectId: string;
   durationMs: number;
   /** Not for an empty tape. */
-  toFile(): { type: string; bytes: Bytes };
+  toFile(): Promise<{ type: string; bytes: Bytes }>;
   /** For once the file is safe elsewhere. */
   erase(): Promise<void>;
 }
@@ -32,12 +32,11 @@ export function openTapes(vault: Vault) {
 
   function tapeOf(id: string, subjectId: string, pieces: Uint8Array[]): Tape {
     const pcm = concatBytes(...pieces) as Bytes;
-    const wav = () => writeWavHeader({ buffer: pcm.buffer, sampleRate: SAMPLE_RATE, numChannels: 1, bitDepth: 16 });
     return {
       id,
       subjectId,
       durationMs: Math.floor(pcm.length / BYTES_PER_MS),
-      toFile: () => ({ type: TYPE, bytes: new Uint8Array(wav()) }),
+      toFile: async () => ({ type: TYPE, bytes: await toWav(pcm) }),
       async erase() {
         for (const entry of await piecesOf(id)) await vault.remove(entry);
       },

@@ -1,9 +1,10 @@
 import { PHOTO_SIDE_MAX, THUMBNAIL_SIDE_MAX } from '@trades/domain/media/kinds';
 import { refuse } from '@trades/kernel';
-import { parse } from 'exifr/dist/lite.esm.mjs';
+import { fetchEarly } from '@trades/ui';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { type Developed, JPEG_QUALITY, within } from './picture';
 
+const loadExifr = fetchEarly(() => import('exifr/dist/lite.esm.mjs'));
 const unreadable = () => refuse('media.unreadable');
 
 async function jpegOf(bitmap: ImageBitmap, sideMax: number) {
@@ -21,7 +22,9 @@ async function jpegOf(bitmap: ImageBitmap, sideMax: number) {
 
 /** Copying or downloading a photo renews its file's time, so that counts only if the camera left no date. */
 async function takenAtMsOf(file: File): Promise<number> {
-  const tags = await parse(file, { gps: false }).catch(() => undefined);
+  const tags = await loadExifr()
+    .then(({ parse }) => parse(file, { gps: false }))
+    .catch(() => undefined);
   return Number(tags?.DateTimeOriginal) || file.lastModified;
 }
 

@@ -2,7 +2,8 @@ import { confirmFile, type RecordFile, recordFile, UPLOAD_PATH } from '@trades/d
 import { Refusal, refuse } from '@trades/kernel';
 import { dueUploads, keepTrying, type Upload } from '@trades/sync/device';
 import { refusal } from '@trades/sync/protocol';
-import { type DetailedError, Upload as TusUpload } from 'tus-js-client';
+import type { DetailedError } from 'tus-js-client';
+import { loadTus } from './deferred';
 import type { FileParts } from './files';
 import { nameOf } from './shelf';
 import type { Transfer } from './transfers';
@@ -24,10 +25,11 @@ export function keepUploading({ device, client, shelf, transfers }: FileParts) {
   const waiting = () => dueUploads(device.getState()).filter(({ state }) => state === 'waiting');
 
   async function sendBytes(file: RecordFile, resumePath: string | undefined, { signal, report }: Transfer) {
+    const tus = await loadTus();
     const entry = await shelf.find(file.hash, ['own']);
     const source = (entry && (await shelf.uploadable(entry))) ?? refuse('media.lost');
     await new Promise((resolve, reject) => {
-      const upload = new TusUpload(source as Blob, {
+      const upload = new tus.Upload(source as Blob, {
         ...(resumePath ? { uploadUrl: client.server + resumePath } : { endpoint: client.server + UPLOAD_PATH }),
         metadata: file,
         chunkSize: CHUNK_BYTES,

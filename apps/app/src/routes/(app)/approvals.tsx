@@ -1,1 +1,1 @@
-export { ApprovalsScreen as default } from '../../features/time/approvals/approvals-screen';
+export { ApprovalsScreen as default } from '../../features/start/deferred';

@@ -1,1 +1,1 @@
-export { CompanyScreen as default } from '../../features/company/company-screen';
+export { CompanyScreen as default } from '../../features/start/deferred';

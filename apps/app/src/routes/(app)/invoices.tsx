@@ -1,1 +1,1 @@
-export { InvoicesScreen as default } from '../../features/invoicing/list/documents-screen';
+export { InvoicesScreen as default } from '../../features/start/deferred';

@@ -1,1 +1,1 @@
-export { QuotesScreen as default } from '../../features/invoicing/list/documents-screen';
+export { QuotesScreen as default } from '../../features/start/deferred';

@@ -1,1 +1,1 @@
-export { SyncScreen as default } from '../../features/sync/sync-screen';
+export { SyncScreen as default } from '../../features/start/deferred';

@@ -1,1 +1,1 @@
-export { AbsencesScreen as default } from '../../../features/absences/absences-screen';
+export { AbsencesScreen as default } from '../../../features/start/deferred';

@@ -1,1 +1,1 @@
-export { RequestScreen as default } from '../../../features/acceptance/request-screen';
+export { RequestScreen as default } from '../../../features/start/deferred';

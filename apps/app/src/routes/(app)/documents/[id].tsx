@@ -1,1 +1,1 @@
-export { DocumentScreen as default } from '../../../features/invoicing/document-screen';
+export { DocumentScreen as default } from '../../../features/start/deferred';

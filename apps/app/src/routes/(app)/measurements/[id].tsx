@@ -1,1 +1,1 @@
-export { SheetScreen as default } from '../../../features/measurements/sheet-screen';
+export { SheetScreen as default } from '../../../features/start/deferred';

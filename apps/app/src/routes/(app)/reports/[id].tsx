@@ -1,1 +1,1 @@
-export { ReportScreen as default } from '../../../features/reports/report-screen';
+export { ReportScreen as default } from '../../../features/start/deferred';

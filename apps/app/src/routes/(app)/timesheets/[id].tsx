@@ -1,1 +1,1 @@
-export { TimesheetsScreen as default } from '../../../features/timesheets/timesheets-screen';
+export { TimesheetsScreen as default } from '../../../features/start/deferred';

@@ -1,0 +1,13 @@
+export { AbsencesScreen } from '../absences/absences-screen';
+export { RequestScreen } from '../acceptance/request-screen';
+export { CompanyScreen } from '../company/company-screen';
+export { CustomersScreen } from '../customers/customers-screen';
+export { DocumentScreen } from '../invoicing/document-screen';
+export { InvoicesScreen, QuotesScreen } from '../invoicing/list/documents-screen';
+export { SheetScreen } from '../measurements/sheet-screen';
+export { NotificationsScreen } from '../notifications/notifications-screen';
+export { ReportScreen } from '../reports/report-screen';
+export { SyncScreen } from '../sync/sync-screen';
+export { TeamScreen } from '../team/team-screen';
+export { ApprovalsScreen } from '../time/approvals/approvals-screen';
+export { TimesheetsScreen } from '../timesheets/timesheets-screen';

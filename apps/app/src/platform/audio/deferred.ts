@@ -1,0 +1,1 @@
+export { RecorderDialog, toWav } from './studio';

@@ -1,0 +1,3 @@
+import * as tus from 'tus-js-client';
+
+export const loadTus = async () => tus;

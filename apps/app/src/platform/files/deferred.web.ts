@@ -1,0 +1,3 @@
+import { fetchEarly } from '@trades/ui';
+
+export const loadTus = fetchEarly(() => import('tus-js-client'));

@@ -1,0 +1,1 @@
+export { FullScreen, InkCanvas, Zoomable } from './pictures/with-gestures';
