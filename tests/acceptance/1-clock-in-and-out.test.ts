@@ -1,7 +1,8 @@
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, expect, test } from 'vitest';
 import { allSent } from '../support/browser';
-import { openPhoneAt, press } from '../support/clock';
+import { openPhoneAt } from '../support/clock';
+import { press } from '../support/gestures';
 import { startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
 

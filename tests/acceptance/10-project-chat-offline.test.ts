@@ -2,7 +2,7 @@ import { chatMessage } from '@trades/domain/chat/message';
 import { afterAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
 import { messageIn, sayMany } from '../support/chat';
-import { press } from '../support/clock';
+import { press } from '../support/gestures';
 import { siteFor } from '../support/media';
 import { picture } from '../support/pictures';
 import { eventually, startTestServer } from '../support/server';

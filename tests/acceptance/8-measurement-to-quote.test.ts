@@ -2,6 +2,7 @@ import { documentLine, inOrder } from '@trades/domain/invoicing/line';
 import { measurementRow } from '@trades/domain/measurements/measurement';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
+import { box, choose, fillBoxes, press } from '../support/gestures';
 import { addSite } from '../support/measurements';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
@@ -11,18 +12,6 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 afterAll(() => server.close());
-
-const press = (scope, name, role = 'button') => scope.getByRole(role, { name, exact: true }).click();
-const box = (scope, name) => scope.getByRole('textbox', { name, exact: true });
-
-async function fill(scope, values) {
-  for (const [name, value] of Object.entries(values)) await box(scope, name).fill(value);
-}
-
-async function choose(page, menu, item) {
-  await press(page, menu);
-  await press(page, item, 'menuitem');
-}
 
 test('8: rows that a worker measured with no signal become a quote with the same rows and empty prices', async () => {
   const admin = await setUpFirm(server);
@@ -36,16 +25,16 @@ test('8: rows that a worker measured with no signal become a quote with the same
   await press(page, 'New sheet');
   await press(page, 'Add room');
   await choose(page, 'Usual rooms', 'Living room');
-  await fill(page, { Length: '4,20', Width: '3.60', Height: '2,5' });
+  await fillBoxes(page, { Length: '4,20', Width: '3.60', Height: '2,5' });
   await press(page, 'Door');
-  await fill(page.getByRole('group', { name: 'Opening 1' }), { Width: '0,885', Height: '2,01' });
+  await fillBoxes(page.getByRole('group', { name: 'Opening 1' }), { Width: '0,885', Height: '2,01' });
   await press(page, 'Opening');
-  await fill(page.getByRole('group', { name: 'Opening 2' }), { Width: '2,01', Height: '2,135' });
+  await fillBoxes(page.getByRole('group', { name: 'Opening 2' }), { Width: '2,01', Height: '2,135' });
   await press(page, 'Save');
   await page.getByRole('button', { name: /^Walls.*34,71.*1,78.m², not deducted.*4,29.m², deducted/ }).waitFor();
 
   await press(page, 'Add row');
-  await fill(page, { 'Room or position': 'Hall', Description: 'Niche', 'Quantity or formula': '1,52' });
+  await fillBoxes(page, { 'Room or position': 'Hall', Description: 'Niche', 'Quantity or formula': '1,52' });
   await box(page, 'Quantity or formula').press('ArrowLeft');
   await press(page, 'Times');
   await page.keyboard.type('1.');

@@ -15,6 +15,7 @@ import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openBrowser, PHONE } from '../support/browser';
 import { HOUSE_OWNER, item } from '../support/drafts';
+import { press } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, PASSWORD, setUpFirm } from '../support/server-builders';
 
@@ -101,14 +102,14 @@ async function openProject(person, device) {
   await page.goto('/');
   await page.getByLabel('E-mail').fill(person.email);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await press(page, 'Sign in');
   await allSent(page);
   await eventually(() => expect(frames).not.toEqual([]));
 
   const screens = [];
   const look = async () => screens.push(await page.locator('body').ariaSnapshot());
   await look();
-  await page.getByRole('link', { name: 'Projects', exact: true }).click();
+  await press(page, 'Projects', 'link');
   await page.getByText(HOUSE_OWNER.name).waitFor();
   await look();
   await page.getByText('Stairwell').click();

@@ -4,7 +4,8 @@ import { workedMinutes } from '@trades/domain/time/shift';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
-import { openPhoneAt, planProject, press } from '../support/clock';
+import { openPhoneAt, planProject } from '../support/clock';
+import { fillBoxes, press } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
 
@@ -33,8 +34,6 @@ async function openFirm() {
   };
 }
 
-const fill = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
-
 test('a timer forgotten for 340 hours asks for its real end, and does not block the clock', async () => {
   const { worker, serverHas } = await openFirm();
   const { page } = await openPhoneAt(server, worker, '2027-01-04T07:00:00+01:00');
@@ -50,7 +49,7 @@ test('a timer forgotten for 340 hours asks for its real end, and does not block 
   await press(page, 'Enter the end');
   await press(page, 'Save');
   await page.getByText('Enter when the work ended.').waitFor();
-  await fill(page, 'End', '16');
+  await fillBoxes(page, { End: '16' });
   await page.getByRole('dialog').getByRole('radio', { name: '30' }).click();
   await press(page, 'Save');
   await serverHas([{ status: 'submitted', minutes: 510 }, { status: 'running' }]);
@@ -77,9 +76,7 @@ test('rejected hours are corrected, submitted again, and approved with their wee
   await work('2026-03-23');
   const { page: phone } = await openApp(server, worker, PHONE, '/time?week=2026-03-23');
   await press(phone, 'Add hours');
-  await fill(phone, 'Date', '28/03/2026');
-  await fill(phone, 'Start', '22');
-  await fill(phone, 'End', '6');
+  await fillBoxes(phone, { Date: '28/03/2026', Start: '22', End: '6' });
   await phone.getByText('On the next day').waitFor();
   await press(phone, 'Save');
 
@@ -87,14 +84,14 @@ test('rejected hours are corrected, submitted again, and approved with their wee
   await press(desk, 'Week 13 · 2 waiting');
   await desk.getByRole('checkbox', { name: /23 Mar/ }).click();
   await press(desk, 'Reject (1)');
-  await fill(desk, 'Reason', 'You left at three.');
+  await fillBoxes(desk, { Reason: 'You left at three.' });
   await desk.keyboard.press('Enter');
 
   await phone.getByText('You left at three.').waitFor();
   await press(phone, 'Correct');
   await press(phone, 'Submit again');
   await phone.getByText('Change the hours, or answer in the note').waitFor();
-  await fill(phone, 'End', '15:00');
+  await fillBoxes(phone, { End: '15:00' });
   await press(phone, 'Submit again');
 
   await press(desk, 'Approve the week (2)');
@@ -120,7 +117,7 @@ test('an offline edit of hours that were approved meanwhile reaches the office a
   await phone.goOffline();
   await admin.run(approveTime, { id, ...dayShift('2026-03-02') });
   await press(phone.page, /07:00–16:00/);
-  await fill(phone.page, 'End', '17:00');
+  await fillBoxes(phone.page, { End: '17:00' });
   await press(phone.page, 'Save');
   await phone.page.getByRole('button', { name: /07:00–17:00.*Not sent yet/ }).waitFor();
   await phone.goOnline();
@@ -206,8 +203,7 @@ test('a day of travel, a break and two jobs reaches the office, which sees warni
   await desk.getByRole('tab', { name: 'All' }).click();
   await press(desk, 'Add hours');
   for (const name of ['Everyone', /^Mon/, /^Tue/]) await desk.getByRole('checkbox', { name }).click();
-  await fill(desk, 'Start', '8');
-  await fill(desk, 'End', '12');
+  await fillBoxes(desk, { Start: '8', End: '12' });
   await desk.getByText('1 entry is left out').waitFor();
   await press(desk, 'Save');
   const added = { minutes: 240, enteredBy: admin.userId };

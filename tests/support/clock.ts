@@ -19,5 +19,3 @@ export async function planProject(admin, worker, title, date) {
   await admin.create(assignment, { projectId, userId: worker.userId, date });
   return projectId;
 }
-
-export const press = (within, name) => within.getByRole('button', { name, exact: true }).click();

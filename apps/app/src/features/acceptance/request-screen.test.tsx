@@ -7,12 +7,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { askForSignature, quoteFor } from '../../../../../tests/support/acceptance';
 import { HOUSE_OWNER } from '../../../../../tests/support/drafts';
 import { allSent, newFirm, openApp, setOnline } from '../../../../../tests/support/phone';
+import { press } from '../../../../../tests/support/phone-gestures';
 
 const ONE_PIXEL = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
 NativeModules.RNSVGSvgViewModule.toDataURL = (_view, _options, done) => done(ONE_PIXEL);
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }), { preventDefault() {} });
 
 test('offline, a consumer reads the notice in their own language, asks for an early start and signs', async () => {
   const { admin, worker } = await newFirm();

@@ -4,9 +4,7 @@ import { document } from '@trades/domain/invoicing/document';
 import { Linking } from 'react-native';
 import { HOUSE_OWNER } from '../../../../../tests/support/drafts';
 import { newFirm, openApp } from '../../../../../tests/support/phone';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { fill, press } from '../../../../../tests/support/phone-gestures';
 
 test('a quote is written in a sheet, issued, and its PDF handed to the phone', async () => {
   const { admin } = await newFirm();
@@ -15,13 +13,11 @@ test('a quote is written in a sheet, issued, and its PDF handed to the phone', a
   await openApp(admin, '/quotes');
 
   await press('New quote');
-  fireEvent.press(await screen.findByRole('combobox', { name: 'Customer' }));
+  await press('Customer', 'combobox');
   fireEvent.press(await screen.findByText('Anna Huber'));
   await press('Create draft');
   await press('Add item');
-  await fill('Description', 'Wand streichen');
-  await fill('Qty', '2,5');
-  await fill('Unit price', '19.99');
+  await fill({ Description: 'Wand streichen', Qty: '2,5', 'Unit price': '19.99' });
   await press('Done');
   await press('Send');
   await screen.findByText(/No mail server is set up/);

@@ -11,6 +11,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { siteFor } from '../../../../../tests/support/media';
 import { allSent, newFirm, openApp, setOnline, startApp } from '../../../../../tests/support/phone';
 import { Directory, Paths, pathOf, root } from '../../../../../tests/support/phone-files';
+import { pressTopmost } from '../../../../../tests/support/phone-gestures';
 
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: {}, SaveFormat: { JPEG: 'jpeg' } }));
 jest.mock('expo-image-picker', () => ({
@@ -35,8 +36,6 @@ ImageManipulator.manipulate = () => {
   };
 };
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-
 async function openPhotos(cameraGranted) {
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: cameraGranted });
   picker.launchCameraAsync.mockReset().mockResolvedValue({ assets: [shot] });
@@ -58,7 +57,7 @@ async function photosOnServer(admin) {
 test('a photo taken offline is handed in after an update moved the documents and its author was deactivated', async () => {
   const { admin, worker } = await openPhotos(true);
   await setOnline(false);
-  await press('Take photo');
+  await pressTopmost('Take photo');
   await screen.findByLabelText('Not uploaded yet');
   await screen.findByText('1 waiting');
   screen.unmount();
@@ -77,9 +76,9 @@ test('a photo taken offline is handed in after an update moved the documents and
 
 test('a photo is opened and drawn on', async () => {
   const { admin } = await openPhotos(true);
-  await press('Take photo');
-  await press(/^Photo of/);
-  await press('Draw');
+  await pressTopmost('Take photo');
+  await pressTopmost(/^Photo of/);
+  await pressTopmost('Draw');
   await screen.findByRole('button', { name: 'Done' });
   fireEvent(screen.getAllByTestId('fitted').at(-1), 'layout', { nativeEvent: { layout: { width: 512, height: 800 } } });
   await screen.findByLabelText('Draw on the photo');
@@ -89,7 +88,7 @@ test('a photo is opened and drawn on', async () => {
       { x: 600, y: 50 },
     ]),
   );
-  await press('Done');
+  await pressTopmost('Done');
   await screen.findByText('Drawing saved');
   await allSent();
   expect(await admin.rows(photo)).toMatchObject([
@@ -110,13 +109,13 @@ test('a photo is opened and drawn on', async () => {
 test('a denied camera explains itself, links to the settings and offers the library', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const { admin } = await openPhotos(false);
-  await press('Take photo');
+  await pressTopmost('Take photo');
   await screen.findByText('The camera is not allowed');
-  await press('Open settings');
+  await pressTopmost('Open settings');
   expect(openSettings).toHaveBeenCalled();
 
-  await press('Choose photos');
-  await waitFor(() => expect(screen.getAllByLabelText(/^Photo of/)).toHaveLength(2));
+  await pressTopmost('Choose photos');
+  await waitFor(() => expect(screen.getAllByLabelText(/^Photo of/).length).toBe(2));
   await allSent();
   expect(await photosOnServer(admin)).toMatchObject([{ state: 'stored' }, { state: 'stored' }]);
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();

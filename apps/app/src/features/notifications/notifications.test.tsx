@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { customer } from '@trades/domain/customers/customer';
 import { subscribePush } from '@trades/domain/notifications/api';
 import { notification } from '@trades/domain/notifications/notification';
@@ -8,11 +8,10 @@ import { task } from '@trades/domain/projects/task';
 import { clockIn } from '@trades/domain/time/clock';
 import { AppState, Linking } from 'react-native';
 import { newFirm, openApp, setOnline } from '../../../../../tests/support/phone';
+import { press } from '../../../../../tests/support/phone-gestures';
 import { system } from '../../../../../tests/support/phone-notifications';
 
 const HOUR_MS = 60 * 60_000;
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }), { preventDefault() {} });
 
 test('a refused permission leads to the settings, and once it is given a pushed task opens with a tap', async () => {
   const { admin, worker } = await newFirm();

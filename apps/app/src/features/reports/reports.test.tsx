@@ -8,6 +8,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { siteFor } from '../../../../../tests/support/media';
 import { allSent, newFirm, openApp, setOnline } from '../../../../../tests/support/phone';
 import { microphone } from '../../../../../tests/support/phone-audio';
+import { fill, pressTopmost } from '../../../../../tests/support/phone-gestures';
 import { listenTo, rowsWithFiles, writeReport } from '../../../../../tests/support/reports';
 import { develop } from '../../platform/camera/develop';
 
@@ -22,8 +23,6 @@ jest.mock('../../platform/camera/develop', () => ({ develop: jest.fn() }));
 NativeModules.RNSVGSvgViewModule.toDataURL = (_view, _options, done) => done(PNG);
 // The recorder's library chatters.
 jest.spyOn(console, 'debug').mockImplementation(() => {});
-
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name, disabled: false })).at(-1));
 
 async function newSite(granted = true) {
   microphone.granted = granted;
@@ -41,23 +40,23 @@ test('offline, a call and the five minutes each end a recording and keep it, and
   const { admin, worker, onServer } = await newSite();
   await openApp(worker);
   await setOnline(false);
-  await press('Voice report');
-  await press('Start recording');
+  await pressTopmost('Voice report');
+  await pressTopmost('Start recording');
   await speak(3);
   expect(screen.getByLabelText('Sound level')).toHaveAccessibilityValue({ now: 84 });
   microphone.ring();
   await screen.findByText('0:00 / 0:03');
 
-  await press('Record');
+  await pressTopmost('Record');
   await speak(302);
   await screen.findByText('0:00 / 5:00');
 
   develop.mockResolvedValue({ full: { base64: JPEG, type: 'image/jpeg', width: 40, height: 30 } });
   for (const count of [1, 2]) {
-    await press('Take photo');
-    await waitFor(() => expect(screen.getAllByLabelText('Not uploaded yet')).toHaveLength(count));
+    await pressTopmost('Take photo');
+    await waitFor(() => expect(screen.getAllByLabelText('Not uploaded yet').length).toBe(count));
   }
-  await press('Submit');
+  await pressTopmost('Submit');
   await screen.findByText('To write up');
 
   await setOnline(true);
@@ -73,11 +72,11 @@ test('the customer signs a final report offline, and image and name show on it',
   const { worker, projectId, onServer } = await newSite();
   await openApp(worker, `/reports/${(await writeReport(worker, projectId)).id}`);
   await setOnline(false);
-  await press('Have it signed');
-  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Anna Seidl');
-  await press('Continue to signature');
+  await pressTopmost('Have it signed');
+  await fill({ 'Your name': 'Anna Seidl' });
+  await pressTopmost('Continue to signature');
   fireEvent(await screen.findByTestId('fitted'), 'layout', { nativeEvent: { layout: { width: 360, height: 500 } } });
-  await press('Sign');
+  await pressTopmost('Sign');
   await screen.findByText('Please sign in the white field first.');
 
   await act(async () =>
@@ -86,7 +85,7 @@ test('the customer signs a final report offline, and image and name show on it',
       [20, 90, 160, 230].map((x) => ({ x, y: x / 2 })),
     ),
   );
-  await press('Sign');
+  await pressTopmost('Sign');
   await screen.findByLabelText('Signature of Anna Seidl');
   expect(screen.getByText('Anna Seidl')).toBeOnTheScreen();
 
@@ -100,9 +99,9 @@ test('a denied microphone gives an explanation and a link to the settings, and n
   const { worker } = await newSite(false);
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await openApp(worker);
-  await press('Voice report');
+  await pressTopmost('Voice report');
   await screen.findByText('The microphone is not allowed');
-  await press('Open settings');
+  await pressTopmost('Open settings');
   expect(openSettings).toHaveBeenCalled();
   expect(screen.queryByText('Start recording')).toBeNull();
   expect(microphone.status.isRecording).toBe(false);

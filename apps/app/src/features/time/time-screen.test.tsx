@@ -1,9 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { clockIn } from '@trades/domain/time/clock';
 import { timeEntry } from '@trades/domain/time/time-entry';
 import { newFirm, openApp, setOnline } from '../../../../../tests/support/phone';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+import { press } from '../../../../../tests/support/phone-gestures';
 
 async function clockedInWorker() {
   const { admin, worker } = await newFirm();
@@ -17,7 +16,7 @@ test('a worker takes a break and switches to travel with no signal, and the serv
   const { admin, startedAt } = await clockedInWorker();
   await setOnline(false);
 
-  fireEvent.press(await screen.findByRole('radio', { name: '30' }));
+  await press('30', 'radio');
   await screen.findByText(/after the break/);
   await press('Start break');
   await screen.findByText(/^On a break since/);
