@@ -1,10 +1,11 @@
 import { mkdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { yearOf } from '@trades/domain/calendar/dates';
 import { dateIn } from '@trades/domain/calendar/zone';
 import { company } from '@trades/domain/company/company';
 import { customer } from '@trades/domain/customers/customer';
 import { document } from '@trades/domain/invoicing/document';
-import { documentNumber, yearOf } from '@trades/domain/invoicing/number';
+import { documentNumber } from '@trades/domain/invoicing/number';
 import { contentSchema, freeze, type Snapshot } from '@trades/domain/invoicing/snapshot';
 import { Refusal } from '@trades/kernel';
 import * as z from 'zod';

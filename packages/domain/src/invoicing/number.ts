@@ -1,7 +1,5 @@
 import type { DocumentKind } from './fields';
 
-export const yearOf = (date: string): number => Number(date.slice(0, 4));
-
 export const documentNumber = (
   prefixes: Record<`${DocumentKind}Prefix`, string>,
   kind: DocumentKind,

@@ -1,7 +1,8 @@
 import { command, entity, field, optional, ROLES, type Row } from '@trades/kernel';
 import * as z from 'zod';
+import { DAY_MS } from '../calendar/dates';
 
-export const KEPT_DAYS = 30;
+const KEPT_DAYS = 30;
 export const KEPT_MAX = 100;
 export const SUBJECTS_MAX = 200;
 
@@ -35,7 +36,7 @@ export const notification = entity('notifications', {
 export type Notification = Row<typeof notification>;
 
 export const isExpired = (madeAt: string, now: string): boolean =>
-  Date.parse(now) - Date.parse(madeAt) > KEPT_DAYS * 24 * 60 * 60_000;
+  Date.parse(now) - Date.parse(madeAt) > KEPT_DAYS * DAY_MS;
 
 export const markNotificationsRead = command({
   name: 'notifications.markRead',

@@ -1,7 +1,7 @@
 import { absenceName } from '../absences/words';
 import { dateIn, timeIn } from '../calendar/zone';
-import { present } from '../invoicing/print/voice';
 import { type Formats, hoursAndMinutes, type Place } from '../locale/format';
+import { present } from '../locale/present';
 import { type Shift, sameShift, workedMinutes } from '../time/shift';
 import type { TimeEntry } from '../time/time-entry';
 import { isRecordedLate, type SheetDay, type Timesheet } from './timesheet';

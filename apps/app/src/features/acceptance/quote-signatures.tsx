@@ -28,7 +28,7 @@ function Signed({ id, caveat, needsAttention, draft }: Acceptance & { draft: Dra
   const deliveries = useRows(delivery, { where: { signatureId: id }, orderBy: { requestedAt: 'desc' } });
   if (!row || !deliveries) return null;
 
-  const openPdf = () => openFile(async () => client.server + (await client.call(linkConfirmationPdf, { id })).path);
+  const openPdf = () => openFile(() => client.link(linkConfirmationPdf, { id }));
   const noted = <Button label={t('noted')} onPress={() => act(() => device.run(noteAcceptance, { id }))} />;
   return (
     <>

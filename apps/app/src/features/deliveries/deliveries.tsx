@@ -1,5 +1,5 @@
 import { type Delivery, delivery } from '@trades/domain/deliveries/delivery';
-import { present } from '@trades/domain/invoicing/print/voice';
+import { present } from '@trades/domain/locale/present';
 import { Button, Inline, Section, Stack, Text } from '@trades/ui';
 import { useState } from 'react';
 import { FormDialog, FormText, useForm } from '../../platform/forms';

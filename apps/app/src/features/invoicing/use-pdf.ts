@@ -10,8 +10,7 @@ import { refusedIssues } from './refused';
 export function usePdf(id: string) {
   const { device, client } = useOpenDevice();
 
-  const issued = async () =>
-    client.server + (await client.call(linkFile, { entity: document.name, id, field: 'pdfHash' })).path;
+  const issued = () => client.link(linkFile, { entity: document.name, id, field: 'pdfHash' });
 
   return {
     issued,
@@ -22,7 +21,7 @@ export function usePdf(id: string) {
     },
     async draft() {
       await catchUp(device);
-      return client.server + (await client.call(linkDraftPdf, { id })).path;
+      return client.link(linkDraftPdf, { id });
     },
   };
 }

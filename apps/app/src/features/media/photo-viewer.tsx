@@ -18,7 +18,7 @@ import {
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUpload } from '../../platform/files/hooks';
-import { useExplain, useFormat, useTexts } from '../../platform/language';
+import { joined, useExplain, useFormat, useTexts } from '../../platform/language';
 import { useActor } from '../../platform/session/device-context';
 import { useUserNames } from '../team/names';
 import { CaptionDialog } from './caption-dialog';
@@ -83,7 +83,7 @@ function OpenViewer({ row, photos, total = photos.length, onShow, readOnly }: Ph
         {refusal && <Notice tone="problem" title={t('rejected')} text={explain(refusal)} />}
         {row.caption ? <Text selectable>{row.caption}</Text> : null}
         <Text variant="small" color="secondary">
-          {[format.dateTime(row.takenAt), author].filter(Boolean).join(' · ')}
+          {joined(format.dateTime(row.takenAt), author)}
         </Text>
       </View>
       {editable && (

@@ -1,4 +1,4 @@
-import { present } from '@trades/domain/invoicing/print/voice';
+import { present } from '@trades/domain/locale/present';
 import { contentSchema } from '@trades/domain/reports/content';
 import { type Report, report } from '@trades/domain/reports/report';
 import { signature } from '@trades/domain/signatures/signature';
@@ -6,7 +6,7 @@ import { Button, EmptyState, ListRow, Stack, useTheme } from '@trades/ui';
 import { router } from 'expo-router';
 import { useRow, useRows } from '../../platform/database/hooks';
 import { useAction } from '../../platform/forms';
-import { useFormat, useTexts } from '../../platform/language';
+import { joined, useFormat, useTexts } from '../../platform/language';
 import { EmptyList } from '../shell/empty-list';
 import { SomeRows } from '../shell/some-rows';
 import { useUserNames } from '../team/names';
@@ -60,7 +60,7 @@ function ReportRow({ row, authorName }: { row: Report; authorName?: string }) {
   const { date, text, extraWork } = signed ? contentSchema.parse(signed.shown) : row;
   return (
     <ListRow
-      title={present(format.day(date), extraWork && t('extraWork')).join(' · ')}
+      title={joined(format.day(date), extraWork && t('extraWork'))}
       subtitle={present(authorName, text.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')).join(': ')}
       trailing={<ReportStatus row={row} />}
       href={reportPath(row.id)}

@@ -1,5 +1,5 @@
 import { WRITABLE_KINDS } from '@trades/domain/invoicing/fields';
-import { present } from '@trades/domain/invoicing/print/voice';
+import { present } from '@trades/domain/locale/present';
 import { linkReportPdf } from '@trades/domain/reports/api';
 import { type Content, isWritten } from '@trades/domain/reports/content';
 import { copyItems, itemsToCopy } from '@trades/domain/reports/copy-items';
@@ -41,7 +41,7 @@ export function useReportActions(sources: ReportRows, content: Content, edits: E
 
   async function findPdf() {
     await catchUp(device);
-    return client.server + (await client.call(linkReportPdf, { id })).path;
+    return client.link(linkReportPdf, { id });
   }
 
   async function copy(kind: ListKind) {

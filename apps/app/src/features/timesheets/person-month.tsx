@@ -1,4 +1,4 @@
-import { present } from '@trades/domain/invoicing/print/voice';
+import { present } from '@trades/domain/locale/present';
 import { type SheetLine, type Wording, wordingOf } from '@trades/domain/timesheets/wording';
 import { Inline, ListRow, makeStyles, Notice, Stack, space, Table, Text, useTheme } from '@trades/ui';
 import { joined, useFormat, useLanguage, useTexts } from '../../platform/language';

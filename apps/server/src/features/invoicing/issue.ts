@@ -1,8 +1,9 @@
+import { yearOf } from '@trades/domain/calendar/dates';
 import { dateIn } from '@trades/domain/calendar/zone';
 import { document } from '@trades/domain/invoicing/document';
 import { readDraft, snapshotOf } from '@trades/domain/invoicing/draft';
 import { issueDocument } from '@trades/domain/invoicing/issue';
-import { documentNumber, yearOf } from '@trades/domain/invoicing/number';
+import { documentNumber } from '@trades/domain/invoicing/number';
 import { refuse } from '@trades/kernel';
 import { afterCommand, type Commit, type ServerPart } from '@trades/sync/server';
 import { drawNumber } from '../../platform/counters';
@@ -12,7 +13,7 @@ import { unconfirmedKinds } from './numbers';
 import { documentPaper } from './paper';
 
 /** Numbers, freezes and renders a document that `issueDocument` has locked. A refusal gives the number back. */
-export async function finishIssuing(
+async function finishIssuing(
   { tx, db, now }: Commit,
   { files, print }: Pick<Services, 'files' | 'print'>,
   companyId: string,

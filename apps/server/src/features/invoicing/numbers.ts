@@ -1,8 +1,9 @@
+import { yearOf } from '@trades/domain/calendar/dates';
 import { dateIn } from '@trades/domain/calendar/zone';
 import { type Company, company } from '@trades/domain/company/company';
 import { readNextNumbers, saveNextNumber } from '@trades/domain/invoicing/api';
 import { type DocumentKind, WRITABLE_KINDS } from '@trades/domain/invoicing/fields';
-import { documentNumber, yearOf } from '@trades/domain/invoicing/number';
+import { documentNumber } from '@trades/domain/invoicing/number';
 import { isAdmin, refuse } from '@trades/kernel';
 import { type Caller, type Database, query, type SyncServer } from '@trades/sync/server';
 import { and, eq, sql } from 'drizzle-orm';

@@ -1,7 +1,7 @@
 import { dateIn } from '@trades/domain/calendar/zone';
-import { present } from '@trades/domain/invoicing/print/voice';
 import { WORDS as DOCUMENT_WORDS } from '@trades/domain/invoicing/words';
 import { createFormats } from '@trades/domain/locale/format';
+import { present } from '@trades/domain/locale/present';
 import type { Sheet } from '@trades/domain/measurements/sheet';
 import { unitLabel } from '@trades/domain/measurements/units';
 import { type Wording, wordingOf } from '@trades/domain/measurements/wording';

@@ -1,5 +1,6 @@
 import { readdir, readFile, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY_MS } from '@trades/domain/calendar/dates';
 import type { RecordFile } from '@trades/domain/media/api';
 import type { Actor } from '@trades/kernel';
 import { FileStore } from '@tus/file-store';
@@ -7,7 +8,7 @@ import { sha256 } from '../../platform/files/store';
 import { keyOf } from './stored';
 
 const PER_USER_MAX = 10;
-const IDLE_MAX_MS = 7 * 24 * 60 * 60_000;
+const IDLE_MAX_MS = 7 * DAY_MS;
 
 export type Unfinished = ReturnType<typeof unfinishedUploads>;
 

@@ -1,4 +1,4 @@
-import { present } from '@trades/domain/invoicing/print/voice';
+import { present } from '@trades/domain/locale/present';
 import { unitLabel } from '@trades/domain/measurements/units';
 import { leading, paragraph, type Strip, space } from '../../platform/pdf/flow';
 import { oneLine } from '../../platform/pdf/letterhead';

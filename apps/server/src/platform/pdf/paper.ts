@@ -1,7 +1,7 @@
 import type { Company } from '@trades/domain/company/company';
 import type { Language } from '@trades/domain/company/contact';
 import { placeOf } from '@trades/domain/invoicing/print/parties';
-import { present } from '@trades/domain/invoicing/print/voice';
+import { present } from '@trades/domain/locale/present';
 import type { Strip } from './flow';
 import type { Pen } from './pen';
 

@@ -1,7 +1,8 @@
+import { present } from '../../locale/present';
 import type { Snapshot } from '../snapshot';
 import { footerOf } from './parties';
 import { termsOf } from './printable';
-import { present, type Voice, voiceOf } from './voice';
+import { type Voice, voiceOf } from './voice';
 
 /** As a business letter, a mail to a customer needs the legal footer too. */
 export function businessMail(seller: Snapshot['seller'], voice: Voice, name: string, body: string[][]) {

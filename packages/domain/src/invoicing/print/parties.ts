@@ -1,7 +1,8 @@
 import { friendlyFormatIBAN } from 'ibantools';
 import { countryName } from '../../locale/country-name';
+import { present } from '../../locale/present';
 import type { Snapshot } from '../snapshot';
-import { present, type Voice } from './voice';
+import type { Voice } from './voice';
 
 type Party = Pick<Snapshot['buyer'], 'street' | 'postcode' | 'city' | 'country'>;
 

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { present } from '../../locale/present';
 import type { Snapshot } from '../snapshot';
 import { taxKey } from '../tax';
 import { taxNote } from '../tax-words';
@@ -6,7 +7,7 @@ import { hasPrice } from '../totals';
 import { accountOf, addressOf, footerOf, placeOf } from './parties';
 import { type Column, rowsOf } from './rows';
 import { sumsOf } from './sums';
-import { present, type Voice, voiceOf } from './voice';
+import { type Voice, voiceOf } from './voice';
 
 export type Printable = ReturnType<typeof printableOf>;
 

@@ -1,10 +1,11 @@
 import Big from 'big.js';
+import { present } from '../../locale/present';
 import { isUnit, unitLabel } from '../../measurements/units';
 import type { Snapshot } from '../snapshot';
 import { taxMark } from '../tax-words';
 import { hasPrice } from '../totals';
 import type { Words } from '../words';
-import { present, type Voice } from './voice';
+import type { Voice } from './voice';
 
 export type Column = keyof Words['columns'];
 

@@ -1,8 +1,9 @@
 import Big from 'big.js';
+import { present } from '../../locale/present';
 import type { Snapshot } from '../snapshot';
 import { hasRate, type Tax } from '../tax';
 import { taxMark } from '../tax-words';
-import { present, type Voice } from './voice';
+import type { Voice } from './voice';
 
 export interface PrintedSum {
   label: string;

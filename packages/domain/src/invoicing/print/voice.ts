@@ -13,6 +13,3 @@ export const voiceOf = ({ language, buyer, seller }: Snapshot): Voice => ({
   words: WORDS[language],
   formats: createFormats({ language, country: buyer.country, currency: seller.currency, timeZone: 'UTC' }),
 });
-
-/** Drops the parts that a document has nothing to say for. */
-export const present = <Part>(...parts: (Part | false | null | undefined | '')[]) => parts.filter(Boolean) as Part[];

@@ -1,6 +1,5 @@
 import { dateIn } from '@trades/domain/calendar/zone';
 import { billHours, hoursOf, hoursToBill } from '@trades/domain/invoicing/bill-hours';
-import { present } from '@trades/domain/invoicing/print/voice';
 import { project } from '@trades/domain/projects/project';
 import { workedMinutes } from '@trades/domain/time/shift';
 import { timeEntry } from '@trades/domain/time/time-entry';
@@ -8,7 +7,7 @@ import { Button, Checkbox, Dialog, EmptyState, ListRow, Stack } from '@trades/ui
 import { useState } from 'react';
 import { useRead } from '../../../platform/database/hooks';
 import { useAction } from '../../../platform/forms';
-import { useFormat, useTexts } from '../../../platform/language';
+import { joined, useFormat, useTexts } from '../../../platform/language';
 import { useDevice } from '../../../platform/session/device-context';
 import { useUserNames } from '../../team/names';
 import { texts as timeTexts } from '../../time/texts';
@@ -86,21 +85,18 @@ export function HoursDialog({ editing, onClose }: { editing: Editing; onClose():
           onChange={(all) => setLeftOut(all ? [] : entries.map(({ id }) => id))}
         />
         {entries.map((entry) => {
-          const title = present(
-            format.day(dateIn(entry.startedAt, draft.company.timeZone)),
-            names.get(entry.userId),
-          ).join(' · ');
+          const title = joined(format.day(dateIn(entry.startedAt, draft.company.timeZone)), names.get(entry.userId));
           const choose = (isChosen: boolean) =>
             setLeftOut(isChosen ? leftOut.filter((id) => id !== entry.id) : [...leftOut, entry.id]);
           return (
             <ListRow
               key={entry.id}
               title={title}
-              subtitle={present(
+              subtitle={joined(
                 entry.kind === 'travel' && word('travel'),
                 !draft.project && entry.projectTitle,
                 entry.note,
-              ).join(' · ')}
+              )}
               value={format.duration(workedMinutes(entry))}
               before={<Checkbox label={title} hideLabel value={!leftOut.includes(entry.id)} onChange={choose} />}
             />

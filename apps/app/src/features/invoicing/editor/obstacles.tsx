@@ -2,7 +2,7 @@ import { document } from '@trades/domain/invoicing/document';
 import type { Draft } from '@trades/domain/invoicing/draft';
 import { gapsIn, gapText } from '@trades/domain/invoicing/gaps';
 import { documentLine } from '@trades/domain/invoicing/line';
-import { present } from '@trades/domain/invoicing/print/voice';
+import { present } from '@trades/domain/locale/present';
 import { Button, Icon, Inline, Section, Stack, Text } from '@trades/ui';
 import { useState } from 'react';
 import { useEditError } from '../../../platform/forms/use-edits';

@@ -5,7 +5,7 @@ import { contentHashOf } from '@trades/domain/invoicing/draft';
 import { gapText } from '@trades/domain/invoicing/gaps';
 import { issueDocument } from '@trades/domain/invoicing/issue';
 import { isBlank } from '@trades/domain/invoicing/line';
-import { present } from '@trades/domain/invoicing/print/voice';
+import { present } from '@trades/domain/locale/present';
 import { Button, Dialog, Facts, type Focusable, Notice, TextField } from '@trades/ui';
 import { useRef, useState } from 'react';
 import { openFile } from '../../../platform/browser/files';

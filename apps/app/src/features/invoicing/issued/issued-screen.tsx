@@ -1,11 +1,11 @@
 import { delivery } from '@trades/domain/deliveries/delivery';
 import { document, isIssued } from '@trades/domain/invoicing/document';
 import { type Draft, snapshotOf } from '@trades/domain/invoicing/draft';
-import { present } from '@trades/domain/invoicing/print/voice';
 import { sendDocument } from '@trades/domain/invoicing/send';
 import { settlement } from '@trades/domain/invoicing/settlement';
 import { balanceOf, stateOf } from '@trades/domain/invoicing/state';
 import { WORDS } from '@trades/domain/invoicing/words';
+import { present } from '@trades/domain/locale/present';
 import { Button, Facts, Link, Menu, Notice, useTheme } from '@trades/ui';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';

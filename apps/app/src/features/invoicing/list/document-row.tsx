@@ -1,7 +1,7 @@
-import { present } from '@trades/domain/invoicing/print/voice';
 import { WORDS } from '@trades/domain/invoicing/words';
+import { present } from '@trades/domain/locale/present';
 import { Inline, ListRow, SyncMark, useTheme } from '@trades/ui';
-import { useFormat, useLanguage, useTexts } from '../../../platform/language';
+import { joined, useFormat, useLanguage, useTexts } from '../../../platform/language';
 import { useIsUnsent } from '../../../platform/session/device-context';
 import { DeliveryStatus } from '../../deliveries/delivery-status';
 import { documentPath } from '../paths';
@@ -31,7 +31,7 @@ export function DocumentRow({ summary, hideCustomer }: { summary: Summary; hideC
     <ListRow
       href={documentPath(id)}
       title={hideCustomer ? present(kind, number).join(' ') : customerName}
-      subtitle={hideCustomer ? title : present(number, title).join(' · ')}
+      subtitle={hideCustomer ? title : joined(number, title)}
       value={useFormat().money(state === 'overdue' && balance ? balance : gross)}
       trailing={<SummaryStatus summary={summary} />}
     />

@@ -1,9 +1,10 @@
 import type { Printable } from '@trades/domain/invoicing/print/printable';
 import type { PrintedRow } from '@trades/domain/invoicing/print/rows';
-import { present } from '@trades/domain/invoicing/print/voice';
+import { present } from '@trades/domain/locale/present';
 import { useTheme, WhenNear } from '@trades/ui';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
+import { joined } from '../../../platform/language';
 import type { Sheet } from './sheet';
 
 export function PaperTable({ printable: { columns, rows, sums }, sheet }: { printable: Printable; sheet: Sheet }) {
@@ -48,9 +49,7 @@ const PaperRow = memo(function PaperRow({ kind, details, showsTax, sheet, ...cel
   const type = kind === 'heading' ? sheet.strong : sheet.body;
   const figures = isOffice ? present<keyof typeof cells>('quantity', 'unit', 'price', showsTax && 'tax') : [];
   const reckoning =
-    !isOffice &&
-    cells.unit &&
-    present(`${cells.quantity} ${cells.unit} × ${cells.price}`, showsTax && cells.tax).join(' · ');
+    !isOffice && cells.unit && joined(`${cells.quantity} ${cells.unit} × ${cells.price}`, showsTax && cells.tax);
   const smallPrint = present(reckoning, details).join('\n');
   return (
     <View style={sheet.row}>
