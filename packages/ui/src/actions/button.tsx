@@ -9,7 +9,7 @@ import { usePressOnce } from './use-press-once';
 
 const INKS = { primary: 'surface', secondary: 'text', quiet: 'action', danger: 'problem' } as const;
 
-export interface ButtonProps extends Omit<TouchableProps, 'children' | 'activeStyle'> {
+interface ButtonProps extends Omit<TouchableProps, 'children' | 'activeStyle'> {
   label: string;
   variant?: keyof typeof INKS;
   icon?: IconName;

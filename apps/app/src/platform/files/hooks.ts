@@ -6,7 +6,7 @@ import { useOpenDevice } from '../session/device-context';
 import type { Files } from './files';
 import { type Copy, nameOf, type OpenFile } from './shelf';
 
-export const useFiles = (): Files => useOpenDevice().files;
+const useFiles = (): Files => useOpenDevice().files;
 
 /** `pending`: the device that made the file has not sent it yet. All but `ready` mend themselves. */
 export type FileState =
