@@ -40,6 +40,7 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   const { statusCode = 500 } = error;
   if (statusCode < 500) return answer(statusCode === 413 ? 'request.tooLarge' : 'request.malformed', {}, error.message);
 
-  request.log.error({ err: error, req: request }, 'A request failed');
+  // A phone that loses its signal in the middle of an answer is no fault of the server's.
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') request.log.error({ err: error, req: request }, 'A request failed');
   return answer(isPassingFault(error) ? 'server.unavailable' : 'server.fault');
 }
