@@ -61,7 +61,11 @@ const partFields = {
   authorId: siteRecordFields.authorId,
 };
 
-export const partOf = ({ id, projectId, authorId }: Report) => ({ reportId: id, projectId, authorId });
+export const partOf = ({ id, projectId, authorId }: Pick<Report, 'id' | 'projectId' | 'authorId'>) => ({
+  reportId: id,
+  projectId,
+  authorId,
+});
 
 function checkPart(part: ReturnType<typeof partOf>, whole: Report): Report {
   return part.projectId === whole.projectId && part.authorId === whole.authorId ? whole : refuse('access.denied');
@@ -102,7 +106,11 @@ export const reportRecording = entity('report_recordings', {
     deletable: true,
     evidence: true,
     allow: isAuthorOrAdmin,
-    guard: async (row, read) => void checkPart(row, await read.get(report, row.reportId)),
+    async guard(row, read) {
+      // A phone that has lost the project no longer has the report. The server always does.
+      const whole = await read.find(report, row.reportId);
+      if (whole) checkPart(row, whole);
+    },
   },
 });
 

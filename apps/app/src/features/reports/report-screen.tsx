@@ -111,7 +111,7 @@ function ReportPage({ sources }: { sources: ReportRows }) {
         <RecorderDialog
           title={t('voiceReport')}
           startsAtOnce
-          onStart={() => id}
+          onStart={() => row}
           onTape={(tape) => saveTape(open, tape)}
           onClose={close}
         />

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { photo } from '@trades/domain/media/photo';
+import { task } from '@trades/domain/projects/task';
 import { report, reportRecording } from '@trades/domain/reports/report';
 import { signature } from '@trades/domain/signatures/signature';
 import { Linking, NativeModules } from 'react-native';
@@ -66,6 +67,25 @@ test('offline, a call and the five minutes each end a recording and keep it, and
   const [short, long] = await onServer(reportRecording, 'audio');
   expect(listenTo(short.bytes)).toEqual({ seconds: 3, peak: expect.closeTo(0.5) });
   expect(long.bytes.length).toBe(44 + 300 * 32_000);
+});
+
+test('a recording reaches the server although its author loses the project while speaking', async () => {
+  const { admin, worker, projectId, taskId, onServer } = await newSite();
+  const head = { projectId, authorId: worker.userId, date: '2025-02-28', recordedAt: '2025-02-28T15:00:00.000Z' };
+  const reportId = await worker.create(report, head);
+  await openApp(worker, `/reports/${reportId}`);
+  await press('Record');
+  await speak(2);
+  await admin.patch(task, taskId, { assigneeId: admin.userId });
+  await setOnline(true);
+  await screen.findByText('Recording saved');
+
+  await waitFor(async () => expect((await onServer(reportRecording, 'audio'))[0].bytes).toBeTruthy());
+  const [{ bytes, ...row }] = await onServer(reportRecording, 'audio');
+  expect([row.reportId, listenTo(bytes).seconds]).toEqual([reportId, 2]);
+
+  const orphan = { reportId: taskId, projectId, authorId: admin.userId, audio: row.audio, durationMs: 1 };
+  await expect(admin.create(reportRecording, orphan)).rejects.toMatchObject({ reason: 'record.missing' });
 });
 
 test('the customer signs a final report offline, and image and name show on it', async () => {

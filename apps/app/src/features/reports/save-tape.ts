@@ -1,6 +1,5 @@
 import { RECORDING } from '@trades/domain/media/kinds';
-import { partOf, report, reportRecording } from '@trades/domain/reports/report';
-import { refuse } from '@trades/kernel';
+import { partOf, reportRecording } from '@trades/domain/reports/report';
 import { useEffect, useEffectEvent } from 'react';
 import type { Tape } from '../../platform/audio/tapes';
 import { useAction } from '../../platform/forms';
@@ -10,13 +9,11 @@ import { texts } from './texts';
 
 /** The recording gets the tape's id, so an app that is killed before the erasing does not save it twice. */
 export async function saveTape({ device, store, files }: OpenDevice, tape: Tape): Promise<void> {
-  const { id, subjectId, durationMs, toFile } = tape;
+  const { id, subject, durationMs, toFile } = tape;
   if (durationMs > 0 && (await store.count(reportRecording, { id })) === 0) {
-    const [row] = await store.select(report, { where: { id: subjectId } });
-    if (!row) refuse('report.recordingStranded');
     await device.create(
       reportRecording,
-      { ...partOf(row), durationMs, audio: await files.add(RECORDING, await toFile()) },
+      { ...partOf(subject), durationMs, audio: await files.add(RECORDING, await toFile()) },
       id,
     );
   }

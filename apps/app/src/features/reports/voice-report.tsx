@@ -6,7 +6,7 @@ import { RecorderDialog } from '../../platform/audio/deferred';
 import { useCount } from '../../platform/database/hooks';
 import { useTexts } from '../../platform/language';
 import { clearUrlState, useUrlState } from '../../platform/navigation/url-state';
-import { useOpenDevice } from '../../platform/session/device-context';
+import { useActor, useOpenDevice } from '../../platform/session/device-context';
 import { useProjectOptions } from '../projects/options';
 import { useClock } from '../time/use-clock';
 import { useNextProject } from '../time/use-next-project';
@@ -34,6 +34,7 @@ export function VoiceReport({ projectId }: { projectId?: string }) {
 function NewRecording({ givenId }: { givenId?: string }) {
   const t = useTexts(texts);
   const open = useOpenDevice();
+  const { userId: authorId } = useActor();
   const newReport = useNewReport();
   const options = useProjectOptions();
   const { ready, running } = useClock();
@@ -48,7 +49,7 @@ function NewRecording({ givenId }: { givenId?: string }) {
     // If the microphone was busy, the next try takes the same report.
     const id = started?.projectId === projectId ? started.id : await newReport(projectId);
     setStarted({ id, projectId });
-    return id;
+    return { id, projectId, authorId };
   };
 
   return (
@@ -58,7 +59,7 @@ function NewRecording({ givenId }: { givenId?: string }) {
       onTape={(tape) => saveTape(open, tape)}
       onClose={(saved) => {
         clearUrlState(PARAMETER);
-        if (saved) router.push(reportPath(saved.subjectId));
+        if (saved) router.push(reportPath(saved.subject.id));
       }}
     >
       {!givenId && <Select label={t('project')} options={options} value={projectId} onChange={choose} />}

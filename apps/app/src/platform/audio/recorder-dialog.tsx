@@ -6,7 +6,7 @@ import { useAction } from '../forms';
 import { useTexts } from '../language';
 import { LevelMeter } from './level-meter';
 import { minutesAndSeconds } from './sound';
-import type { Tape } from './tapes';
+import type { Subject, Tape } from './tapes';
 import { texts } from './texts';
 import { useMicrophone } from './use-microphone';
 import { useRecorder } from './use-recorder';
@@ -17,8 +17,8 @@ const REST_MS = 600;
 interface RecorderDialogProps {
   title: string;
   startsAtOnce?: boolean;
-  /** Gives the id of the record that is spoken for. */
-  onStart(): string | Promise<string>;
+  /** Gives the record that is spoken for. */
+  onStart(): Subject | Promise<Subject>;
   /** Is called even if the dialog has gone meanwhile. */
   onTape(tape: Tape): Promise<unknown>;
   /** Has the tape if one was saved while the dialog was open. */
@@ -40,8 +40,8 @@ export function RecorderDialog({ title, startsAtOnce, onStart, onTape, onClose, 
 
   const begin = () =>
     act(async () => {
-      const subjectId = await onStart();
-      if (isOpen.current) await start(subjectId);
+      const subject = await onStart();
+      if (isOpen.current) await start(subject);
     });
 
   const beginUnasked = useEffectEvent(begin);

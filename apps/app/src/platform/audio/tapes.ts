@@ -10,10 +10,16 @@ const BYTES_PER_MS = (2 * SAMPLE_RATE) / 1000;
 /** A killed app loses at most this much. */
 const PIECE_MS = 500;
 
+/** The record that a tape is spoken for. Its owners go with the tape, since it may leave the device meanwhile. */
+export interface Subject {
+  id: string;
+  projectId: string;
+  authorId: string;
+}
+
 export interface Tape {
   id: string;
-  /** The record that it was spoken for. */
-  subjectId: string;
+  subject: Subject;
   durationMs: number;
   /** Not for an empty tape. */
   toFile(): Promise<{ type: string; bytes: Bytes }>;
@@ -24,17 +30,24 @@ export interface Tape {
 export type Tapes = ReturnType<typeof openTapes>;
 export type RunningTape = ReturnType<Tapes['begin']>;
 
+const labelOf = (tapeId: string, { id, projectId, authorId }: Subject) => [tapeId, id, projectId, authorId].join('_');
+
+function readLabel({ name }: Entry): [string, Subject] {
+  const [tapeId = '', id = '', projectId = '', authorId = ''] = name.split('_');
+  return [tapeId, { id, projectId, authorId }];
+}
+
 /** Recordings in the making. Each goes to disk piece by piece, as bare samples, which can be cut off anywhere. */
 export function openTapes(vault: Vault) {
   const begunIds = new Set<string>();
   const piecesOf = async (id: string) =>
     (await vault.list()).filter(({ name }) => name.startsWith(id)).sort((a, b) => (a.name < b.name ? -1 : 1));
 
-  function tapeOf(id: string, subjectId: string, pieces: Uint8Array[]): Tape {
+  function tapeOf(id: string, subject: Subject, pieces: Uint8Array[]): Tape {
     const pcm = concatBytes(...pieces) as Bytes;
     return {
       id,
-      subjectId,
+      subject,
       durationMs: Math.floor(pcm.length / BYTES_PER_MS),
       toFile: async () => ({ type: TYPE, bytes: await toWav(pcm) }),
       async erase() {
@@ -49,7 +62,7 @@ export function openTapes(vault: Vault) {
   }
 
   return {
-    begin(id: string, subjectId: string) {
+    begin(id: string, subject: Subject) {
       begunIds.add(id);
       const chunks: Uint8Array[] = [];
       const writes: Promise<void>[] = [];
@@ -58,7 +71,7 @@ export function openTapes(vault: Vault) {
 
       function writePiece(): void {
         const bytes = concatBytes(...chunks.slice(written.chunks)) as Bytes;
-        const name = `${id}_${subjectId}_${`${writes.length}`.padStart(4, '0')}`;
+        const name = `${labelOf(id, subject)}_${`${writes.length}`.padStart(4, '0')}`;
         written = { chunks: chunks.length, sizeBytes };
         // The sound is in memory too, and a full disk is reported when the whole is saved.
         writes.push(
@@ -78,20 +91,20 @@ export function openTapes(vault: Vault) {
         async end(): Promise<Tape> {
           writePiece();
           await Promise.all(writes);
-          return tapeOf(id, subjectId, chunks);
+          return tapeOf(id, subject, chunks);
         },
       };
     },
 
     /** Those that an earlier run of the app never saved. */
     async leftOver(): Promise<Tape[]> {
-      const subjects = new Map((await vault.list()).map(({ name }) => name.split('_') as [string, string]));
+      const subjects = new Map((await vault.list()).map(readLabel));
       const tapes: Tape[] = [];
-      for (const [id, subjectId] of subjects) {
+      for (const [id, subject] of subjects) {
         if (begunIds.has(id)) continue;
         const pieces: Uint8Array[] = [];
         for (const entry of await piecesOf(id)) pieces.push(await read(entry));
-        tapes.push(tapeOf(id, subjectId, pieces));
+        tapes.push(tapeOf(id, subject, pieces));
       }
       return tapes;
     },

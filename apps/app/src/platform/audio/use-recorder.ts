@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useOpenDevice } from '../session/device-context';
 import { loudnessOf, SAMPLE_RATE } from './sound';
-import type { RunningTape, Tape } from './tapes';
+import type { RunningTape, Subject, Tape } from './tapes';
 
 const LEVELS_SHOWN = 36;
 const INTERVAL_MS = 128;
@@ -49,9 +49,9 @@ export function useRecorder(onTape: (tape: Tape) => Promise<unknown>) {
     if (durationMs >= RECORDING_MS_MAX) await stop();
   }
 
-  async function start(subjectId: string): Promise<void> {
+  async function start(subject: Subject): Promise<void> {
     if (running.current) return;
-    const tape = tapes.begin(device.newId(), subjectId);
+    const tape = tapes.begin(device.newId(), subject);
     const started = startRecording({
       ...STREAM,
       onAudioStream: ({ data }) => hear(tape, data as Float32Array),
