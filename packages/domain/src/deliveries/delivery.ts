@@ -1,4 +1,5 @@
 import { entity, field, initially, optional, type Row } from '@trades/kernel';
+import { DAY_MS } from '../calendar/dates';
 import { emailAddress } from '../company/contact';
 
 /** One mailing of an issued document, of a final report, or of the confirmation of a signature under a quote. */
@@ -30,6 +31,15 @@ export type Delivery = Row<typeof delivery>;
 
 /** A mail in this state has no job. The arrival of its last file gives it one. */
 export const AWAITING_FILES = { state: 'queued', cause: 'delivery.awaitingFiles' } as const;
+
+// The PDF may have been sent by hand, which nothing records.
+const STALLED_DAYS_MAX = 30;
+
+/** Whether to tell the office of a mail that awaits its files: the phone that has them may be lost. */
+export function isStalled({ requestedAt }: Pick<Delivery, 'requestedAt'>, now: string): boolean {
+  const waitedDays = (Date.parse(now) - Date.parse(requestedAt)) / DAY_MS;
+  return waitedDays >= 1 && waitedDays < STALLED_DAYS_MAX;
+}
 
 export const TROUBLED = ['retrying', 'failed', 'unknown'] as const;
 

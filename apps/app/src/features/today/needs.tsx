@@ -11,6 +11,7 @@ import { texts as absenceTexts } from '../absences/texts';
 import { useWaitingAbsences } from '../absences/use-leave';
 import { useAcceptanceNeeds } from '../acceptance/needs';
 import { DeliveryStatus } from '../deliveries/delivery-status';
+import { useStalledMail } from '../deliveries/stalled-mail';
 import { useOverdueInvoices, useTroubledMail } from '../invoicing/list/attention';
 import { documentPath } from '../invoicing/paths';
 import { useReportNeeds } from '../reports/needs';
@@ -93,9 +94,11 @@ function useBillingNeeds(): (Need | false)[] | undefined {
   const overdue = useOverdueInvoices();
   const troubled = useTroubledMail();
   const signed = useAcceptanceNeeds();
-  if (!overdue || !troubled || !signed) return undefined;
+  const stalled = useStalledMail();
+  if (!overdue || !troubled || !signed || !stalled) return undefined;
   return [
     ...signed,
+    ...stalled,
     overdue.length > 0 && {
       id: 'overdue',
       leading: <Icon name="invoice" color="problem" />,
