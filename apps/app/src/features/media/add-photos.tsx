@@ -1,14 +1,12 @@
-import { PHOTO } from '@trades/domain/media/kinds';
-import { believableTime, photo } from '@trades/domain/media/photo';
 import { Button, Dialog, Inline, Text, useTheme } from '@trades/ui';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
-import { develop } from '../../platform/camera/develop';
 import { pickPhotos, takePhoto } from '../../platform/camera/pick';
 import { useAction } from '../../platform/forms';
 import { useTexts } from '../../platform/language';
-import { useActor, useOpenDevice } from '../../platform/session/device-context';
+import { useOpenDevice } from '../../platform/session/device-context';
+import { savePhoto, useLastPlace } from './save-photo';
 import { texts } from './texts';
 import { useAddEach } from './use-add-each';
 
@@ -26,30 +24,21 @@ interface AddPhotosProps {
 export function AddPhotos({ projectId, reportId, variant, compact, onAdded }: AddPhotosProps) {
   const t = useTexts(texts);
   const act = useAction();
-  const { device, files } = useOpenDevice();
-  const { userId: authorId } = useActor();
+  const open = useOpenDevice();
+  const lastPlace = useLastPlace();
   const { isOffice } = useTheme();
   const { addEach, progress } = useAddEach();
   const [denied, setDenied] = useState(false);
+  const place = { projectId, reportId: reportId ?? null };
 
   async function save(picked: ImagePickerAsset): Promise<void> {
-    const { full, thumbnail, takenAtMs } = await develop(picked);
-    const file = await files.add(PHOTO, full, thumbnail);
-    const takenAt = believableTime(takenAtMs, device.now());
-    const id = await device.create(photo, {
-      projectId,
-      reportId,
-      authorId,
-      file,
-      width: full.width,
-      height: full.height,
-      takenAt,
-    });
+    const id = await savePhoto(open, place, picked);
     await onAdded?.(id);
   }
 
   const from = (source: typeof takePhoto) => () =>
     act(async () => {
+      lastPlace.write(place);
       const picked = await source();
       setDenied(picked === 'denied');
       if (picked !== 'denied') await addEach(picked, ({ fileName }) => fileName ?? t('photo'), save);

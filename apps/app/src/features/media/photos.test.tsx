@@ -16,6 +16,7 @@ import { pressTopmost } from '../../../../../tests/support/phone-gestures';
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: {}, SaveFormat: { JPEG: 'jpeg' } }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -43,7 +44,7 @@ async function openPhotos(cameraGranted) {
   const firm = await newFirm();
   const { projectId } = await siteFor(firm.admin, firm.worker);
   await openApp(firm.worker, `/projects/${projectId}?tab=photos`);
-  return firm;
+  return { ...firm, projectId };
 }
 
 async function photosOnServer(admin) {
@@ -72,6 +73,19 @@ test('a photo taken offline is handed in after an update moved the documents and
   await waitFor(() => expect(readdirSync(`${pathOf(moved)}/media`)).toEqual([]));
   const takenAt = new Date(2024, 4, 6, 7, 8, 9).toISOString();
   expect(await photosOnServer(admin)).toMatchObject([{ state: 'stored', width: 2048, height: 1536, takenAt }]);
+});
+
+test('a photo reaches its project although Android killed the app behind the camera', async () => {
+  const { admin, projectId } = await openPhotos(true);
+  picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  void press('Take photo');
+  await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
+  screen.unmount();
+
+  picker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [shot] });
+  startApp();
+  await screen.findByText('The app was closed, but your photo is saved.');
+  await waitFor(async () => expect(await photosOnServer(admin)).toMatchObject([{ projectId, state: 'stored' }]));
 });
 
 test('a photo is opened and drawn on', async () => {

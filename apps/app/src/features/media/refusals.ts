@@ -5,6 +5,7 @@ export const refusals = defineTexts({
     'media.damaged': 'The file was damaged on its way to the server. Try again.',
     'media.lost': 'The file is not on this device, so it cannot be sent from here.',
     'media.notArrived': 'The device that added this file has not sent it yet.',
+    'media.notRecovered': 'The phone closed the app, and the last photo could not be saved. Add it again.',
     'media.notStored': 'The file could not be stored on this device. Free up some space and try again.',
     'media.noViewer': 'No app on this device opens this file. Install a PDF viewer.',
     'media.tooLarge': 'The file is too large. The limit is {{megabytesMax}} MB.',
@@ -17,6 +18,8 @@ export const refusals = defineTexts({
     'media.damaged': 'Die Datei wurde auf dem Weg zum Server beschädigt. Versuchen Sie es noch einmal.',
     'media.lost': 'Die Datei liegt nicht auf diesem Gerät und kann von hier nicht gesendet werden.',
     'media.notArrived': 'Das Gerät, von dem diese Datei stammt, hat sie noch nicht gesendet.',
+    'media.notRecovered':
+      'Das Telefon hat die App beendet, und das letzte Foto ließ sich nicht speichern. Fügen Sie es noch einmal hinzu.',
     'media.notStored':
       'Die Datei ließ sich auf diesem Gerät nicht speichern. Schaffen Sie Platz und versuchen Sie es noch einmal.',
     'media.noViewer': 'Keine App auf diesem Gerät öffnet diese Datei. Installieren Sie eine PDF-App.',

@@ -2,6 +2,7 @@ import { defineTexts } from '../../platform/language/texts';
 
 export const texts = defineTexts({
   en: {
+    recovered: 'The app was closed, but your photo is saved.',
     takePhoto: 'Take photo',
     choosePhotos: 'Choose photos',
     addPhotos: 'Add photos',
@@ -64,6 +65,7 @@ export const texts = defineTexts({
     discardText: 'It will not be sent, and nobody else will see it.',
   },
   de: {
+    recovered: 'Die App wurde beendet, aber Ihr Foto ist gespeichert.',
     takePhoto: 'Foto aufnehmen',
     choosePhotos: 'Fotos auswählen',
     addPhotos: 'Fotos hinzufügen',

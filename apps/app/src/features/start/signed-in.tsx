@@ -13,6 +13,7 @@ import {
   useSyncState,
 } from '../../platform/session/device-context';
 import { useSession } from '../../platform/session/session-context';
+import { RecoverPhotos } from '../media/save-photo';
 import { PushKeeper } from '../notifications/push-keeper';
 import { RecoverRecordings } from '../reports/save-tape';
 import { Frame } from '../shell/frame';
@@ -33,6 +34,7 @@ export function SignedIn() {
         <WithCompany>
           <Frame clock={<RunningClock />} />
           <RecoverRecordings />
+          <RecoverPhotos />
           <PushKeeper />
         </WithCompany>
       </QueryClientProvider>

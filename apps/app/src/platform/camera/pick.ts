@@ -1,4 +1,6 @@
+import { refuse } from '@trades/kernel';
 import {
+  getPendingResultAsync,
   type ImagePickerAsset,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -18,4 +20,10 @@ export async function pickPhotos(): Promise<ImagePickerAsset[]> {
     (await launchImageLibraryAsync({ exif: true, allowsMultipleSelection: true, selectionLimit: PICKED_MAX })).assets ??
     []
   );
+}
+
+/** What the camera or the library gave after Android had killed the app behind it. It is given once. */
+export async function pendingPhotos(): Promise<ImagePickerAsset[]> {
+  const result = await getPendingResultAsync();
+  return result && 'code' in result ? refuse('media.notRecovered') : (result?.assets ?? []);
 }
