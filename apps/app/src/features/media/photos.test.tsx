@@ -8,7 +8,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { siteFor } from '../../../../../tests/support/media';
+import { createPhoto, siteFor } from '../../../../../tests/support/media';
 import { allSent, newFirm, openApp, setOnline, startApp } from '../../../../../tests/support/phone';
 import { Directory, Paths, pathOf, root } from '../../../../../tests/support/phone-files';
 import { pressTopmost } from '../../../../../tests/support/phone-gestures';
@@ -133,4 +133,20 @@ test('a denied camera explains itself, links to the settings and offers the libr
   await allSent();
   expect(await photosOnServer(admin)).toMatchObject([{ state: 'stored' }, { state: 'stored' }]);
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('the office owes no file after it deletes and restores a photo that a phone has yet to send', async () => {
+  const { admin, worker } = await newFirm();
+  const { projectId } = await siteFor(admin, worker);
+  const { rowId } = await createPhoto(worker, projectId, Buffer.from('still on the phone'));
+  await openApp(admin, `/projects/${projectId}?tab=photos`);
+  await press(/^Photo of/);
+  await screen.findByRole('button', { name: 'Close' });
+  await press('More actions');
+  fireEvent.press(await screen.findByText('Delete'));
+  await waitFor(async () => expect(await admin.rows(photo)).toEqual([]));
+  await press('Undo');
+
+  await waitFor(async () => expect(await photosOnServer(admin)).toMatchObject([{ id: rowId, state: 'wanted' }]));
+  await allSent();
 });

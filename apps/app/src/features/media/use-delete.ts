@@ -1,14 +1,18 @@
 import type { Changes, Entity, Row } from '@trades/kernel';
 import { useAction } from '../../platform/forms';
-import { useDevice } from '../../platform/session/device-context';
+import { useOpenDevice } from '../../platform/session/device-context';
 
 /** Deletes a photo or an attachment. Undo makes it again under its id, to which its file still belongs. */
 export function useDelete() {
   const act = useAction();
-  const device = useDevice();
+  const { device, files } = useOpenDevice();
   return (entity: Entity, row: Row, done: string) => {
     const { fields = [], createWith = [] } = entity.edit ?? {};
     const values: Changes = Object.fromEntries([...fields, ...createWith].map((key) => [key, row[key]]));
-    return act(() => device.delete(entity, row.id), { done, undo: () => device.create(entity, values, row.id) });
+    async function undo(): Promise<void> {
+      await device.create(entity, values, row.id);
+      await files.disownOthers(row.id);
+    }
+    return act(() => device.delete(entity, row.id), { done, undo });
   };
 }

@@ -64,6 +64,14 @@ export function startFiles({ vault, ...account }: Pick<FileParts, 'device' | 'st
 
     isOnDevice: async (hash: string) => (await shelf.find(hash, COPIES.full)) !== undefined,
 
+    /** Leaves the sending of a record's files to the devices that made them. */
+    async disownOthers(rowId: string): Promise<void> {
+      const { device } = account;
+      for (const upload of device.getState().uploads) {
+        if (upload.rowId === rowId && !(await shelf.find(upload.hash, ['own']))) await device.discardUpload(upload);
+      }
+    },
+
     nudge(): void {
       for (const loop of loops) loop.nudge();
     },
