@@ -1,3 +1,4 @@
+import { customer } from '@trades/domain/customers/customer';
 import { documentLine } from '@trades/domain/invoicing/line';
 import { reopenReport } from '@trades/domain/reports/progress';
 import { reportItem } from '@trades/domain/reports/report';
@@ -19,6 +20,7 @@ test('7: a signature and its name show on the report, under what the customer sa
   const admin = await setUpFirm(server);
   const worker = await addWorker(server, admin);
   const { id, itemId } = await writeReport(worker, (await siteFor(admin, worker)).projectId);
+  await admin.patch(customer, (await admin.rows(customer))[0].id, { language: 'en' });
   const phone = await openApp(server, worker, PHONE, `/reports/${id}`);
   const { page } = phone;
   await phone.goOffline();

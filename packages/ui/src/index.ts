@@ -15,7 +15,7 @@ export { Status, type StatusProps, SyncMark } from './content/status';
 export { Text } from './content/text';
 export { FullScreen, InkCanvas, Zoomable } from './deferred';
 export { defer, fetchEarly } from './host/defer';
-export type { Host } from './host/host';
+export { type Host, HostContext } from './host/host';
 export { UiProvider } from './host/ui-provider';
 export { CalendarButton } from './inputs/calendar-button';
 export { Checkbox, type CheckboxProps } from './inputs/checkbox';

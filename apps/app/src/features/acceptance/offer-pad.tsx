@@ -14,6 +14,7 @@ export function OfferPad({ request, onClose }: { request: AcceptanceRequest; onC
   return (
     <SignaturePad
       purpose="quote_acceptance"
+      language={request.offer.language}
       content={request.offer}
       statement={request.offer.statement}
       onSign={(signing, offer) =>

@@ -23,12 +23,12 @@ test('offline, a consumer reads the notice in their own language, asks for an ea
   await press('Hand to the customer');
   await screen.findByText('Widerrufsbelehrung');
   await press(/Ich verlange ausdrücklich/, 'checkbox');
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Anna Huber');
-  await press('Continue to signature');
+  fireEvent.changeText(screen.getByLabelText('Ihr Name'), 'Anna Huber');
+  await press('Weiter zur Unterschrift');
   fireEvent(await screen.findByTestId('fitted'), 'layout', { nativeEvent: { layout: { width: 360, height: 500 } } });
   const stroke = [20, 120, 220].map((x) => ({ x, y: 60 }));
   await act(async () => fireGestureHandler(getByGestureTestId('ink'), stroke));
-  await press('Sign');
+  await press('Unterschreiben');
   await screen.findByText('Expressly asked for');
 
   await setOnline(true);

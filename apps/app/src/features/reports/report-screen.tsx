@@ -1,3 +1,4 @@
+import { languageOf } from '@trades/domain/invoicing/draft';
 import { versionsOf } from '@trades/domain/reports/content';
 import { report, reportItem } from '@trades/domain/reports/report';
 import { signReport } from '@trades/domain/reports/sign';
@@ -12,7 +13,7 @@ import type { Edits } from '../../platform/forms/edits';
 import { Stranded } from '../../platform/forms/stranded';
 import { useEdits } from '../../platform/forms/use-edits';
 import { useLanguage, useTexts } from '../../platform/language';
-import { useActor, useOpenDevice } from '../../platform/session/device-context';
+import { useActor, useCompany, useOpenDevice } from '../../platform/session/device-context';
 import { MissingRecordScreen } from '../shell/dead-ends';
 import { SignaturePad } from '../signatures/signature-pad';
 import { reportsPath } from './paths';
@@ -49,6 +50,7 @@ function ReportPage({ sources }: { sources: ReportRows }) {
   const open = useOpenDevice();
   const actor = useActor();
   const { language } = useLanguage();
+  const customerLanguage = languageOf({ company: useCompany(), customer: sources.customer });
   const { isOffice } = useTheme();
   const edits = useReportEdits(sources);
   const [dialog, setDialog] = useState<'record' | 'sign'>();
@@ -120,7 +122,8 @@ function ReportPage({ sources }: { sources: ReportRows }) {
         <SignaturePad
           purpose="report_acceptance"
           content={valid.content}
-          statement={WORDS[language].statement}
+          language={customerLanguage}
+          statement={WORDS[customerLanguage].statement}
           onSign={(signing, shown) => open.device.run(signReport, { ...signing, id, shown })}
           onClose={close}
         >

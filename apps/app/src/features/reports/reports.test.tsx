@@ -88,16 +88,18 @@ test('a recording reaches the server although its author loses the project while
   await expect(admin.create(reportRecording, orphan)).rejects.toMatchObject({ reason: 'record.missing' });
 });
 
-test('the customer signs a final report offline, and image and name show on it', async () => {
+test('the customer signs a final report offline and in their own language, and image and name show on it', async () => {
   const { worker, projectId, onServer } = await newSite();
   await openApp(worker, `/reports/${(await writeReport(worker, projectId)).id}`);
   await setOnline(false);
   await pressTopmost('Have it signed');
-  await fill({ 'Your name': 'Anna Seidl' });
-  await pressTopmost('Continue to signature');
+  await screen.findByRole('button', { name: 'Schließen' });
+  for (const text of ['Ausgeführte Arbeiten', /^Ich bestätige/]) expect(screen.getByText(text)).toBeOnTheScreen();
+  await fill({ 'Ihr Name': 'Anna Seidl' });
+  await pressTopmost('Weiter zur Unterschrift');
   fireEvent(await screen.findByTestId('fitted'), 'layout', { nativeEvent: { layout: { width: 360, height: 500 } } });
-  await pressTopmost('Sign');
-  await screen.findByText('Please sign in the white field first.');
+  await pressTopmost('Unterschreiben');
+  await screen.findByText('Bitte unterschreiben Sie zuerst im weißen Feld.');
 
   await act(async () =>
     fireGestureHandler(
@@ -105,7 +107,7 @@ test('the customer signs a final report offline, and image and name show on it',
       [20, 90, 160, 230].map((x) => ({ x, y: x / 2 })),
     ),
   );
-  await pressTopmost('Sign');
+  await pressTopmost('Unterschreiben');
   await screen.findByLabelText('Signature of Anna Seidl');
   expect(screen.getByText('Anna Seidl')).toBeOnTheScreen();
 

@@ -1,4 +1,5 @@
-import { type Host, UiProvider, useTheme } from '@trades/ui';
+import type { Language } from '@trades/domain/company/contact';
+import { type Host, HostContext, UiProvider, useTheme } from '@trades/ui';
 import { useCalendars, useLocales } from 'expo-localization';
 import { DarkTheme, DefaultTheme, router, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -6,8 +7,9 @@ import { type ReactNode, useMemo } from 'react';
 import { Linking } from 'react-native';
 import { ReasonsContext } from '../../platform/language/explain';
 import { FormatProvider } from '../../platform/language/format';
-import { LanguageProvider, useLanguage } from '../../platform/language/language';
+import { LanguageOverride, LanguageProvider, useLanguage } from '../../platform/language/language';
 import { WindowTitle } from '../../platform/navigation/window-title';
+import { useCompany } from '../../platform/session/device-context';
 import { kitTexts } from './kit-texts';
 import { reasons } from './reasons';
 
@@ -30,9 +32,23 @@ export function InterfaceProvider({ children }: { children: ReactNode }) {
   );
 }
 
+/** Words and formats in the language of somebody who is handed the device. */
+export function InLanguage({ language, children }: { language: Language; children: ReactNode }) {
+  return (
+    <LanguageOverride language={language}>
+      <FormatProvider place={useCompany()}>
+        <HostContext value={useHostIn(language)}>{children}</HostContext>
+      </FormatProvider>
+    </LanguageOverride>
+  );
+}
+
 function Kit({ children }: { children: ReactNode }) {
-  const { language } = useLanguage();
-  const host = useMemo<Host>(
+  return <UiProvider host={useHostIn(useLanguage().language)}>{children}</UiProvider>;
+}
+
+function useHostIn(language: Language): Host {
+  return useMemo<Host>(
     () => ({
       language,
       word: kitTexts[language],
@@ -43,7 +59,6 @@ function Kit({ children }: { children: ReactNode }) {
     }),
     [language],
   );
-  return <UiProvider host={host}>{children}</UiProvider>;
 }
 
 /** Colours what the router draws between screens. */

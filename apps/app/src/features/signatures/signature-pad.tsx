@@ -1,3 +1,4 @@
+import type { Language } from '@trades/domain/company/contact';
 import { SIGNATURE } from '@trades/domain/media/kinds';
 import { checkDrawn, PAD, type Signature, type Signing, signing } from '@trades/domain/signatures/signature';
 import {
@@ -21,6 +22,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormText, useForm } from '../../platform/forms';
 import { useExplain, useTexts } from '../../platform/language';
 import { useOpenDevice } from '../../platform/session/device-context';
+import { InLanguage } from '../shell/interface-provider';
 import { texts } from './texts';
 
 const LOW_HEIGHT = 500;
@@ -29,6 +31,8 @@ const schema = signing.pick({ signerName: true });
 
 interface SignaturePadProps<Content> {
   purpose: Signature['purpose'];
+  /** The signer's. */
+  language: Language;
   /** What is signed. It is held as it was on opening, whatever sync brings meanwhile. */
   content: Content;
   children(shown: Content): ReactNode;
@@ -42,6 +46,14 @@ interface SignaturePadProps<Content> {
 
 /** The signer reads and gives their name, and then has the whole screen to sign on. */
 export function SignaturePad<Content>(props: SignaturePadProps<Content>) {
+  return (
+    <InLanguage language={props.language}>
+      <Pad {...props} />
+    </InLanguage>
+  );
+}
+
+function Pad<Content>(props: SignaturePadProps<Content>) {
   const { purpose, content, children, statement, signLabel, onSign, onClose } = props;
   const t = useTexts(texts);
   const styles = useStyles();

@@ -40,6 +40,13 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
 
 export const useLanguage = () => useRequired(LanguageContext);
 
+/** Another language for what is inside. The device's choice stays. */
+export function LanguageOverride({ language, children }: { language: Language; children: ReactNode }) {
+  const { setLanguage } = useLanguage();
+  const current = useMemo(() => ({ language, setLanguage }), [language, setLanguage]);
+  return <LanguageContext value={current}>{children}</LanguageContext>;
+}
+
 export function useTexts<English>(texts: Texts<English>): Translate<English> {
   return texts[useLanguage().language];
 }
