@@ -78,7 +78,7 @@ test('a photo taken offline is handed in after an update moved the documents and
 test('a photo reaches its project although Android killed the app behind the camera', async () => {
   const { admin, projectId } = await openPhotos(true);
   picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
-  void press('Take photo');
+  void pressTopmost('Take photo');
   await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
   screen.unmount();
 
@@ -140,12 +140,12 @@ test('the office owes no file after it deletes and restores a photo that a phone
   const { projectId } = await siteFor(admin, worker);
   const { rowId } = await createPhoto(worker, projectId, Buffer.from('still on the phone'));
   await openApp(admin, `/projects/${projectId}?tab=photos`);
-  await press(/^Photo of/);
+  await pressTopmost(/^Photo of/);
   await screen.findByRole('button', { name: 'Close' });
-  await press('More actions');
+  await pressTopmost('More actions');
   fireEvent.press(await screen.findByText('Delete'));
   await waitFor(async () => expect(await admin.rows(photo)).toEqual([]));
-  await press('Undo');
+  await pressTopmost('Undo');
 
   await waitFor(async () => expect(await photosOnServer(admin)).toMatchObject([{ id: rowId, state: 'wanted' }]));
   await allSent();

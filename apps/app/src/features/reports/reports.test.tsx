@@ -74,7 +74,7 @@ test('a recording reaches the server although its author loses the project while
   const head = { projectId, authorId: worker.userId, date: '2025-02-28', recordedAt: '2025-02-28T15:00:00.000Z' };
   const reportId = await worker.create(report, head);
   await openApp(worker, `/reports/${reportId}`);
-  await press('Record');
+  await pressTopmost('Record');
   await speak(2);
   await admin.patch(task, taskId, { assigneeId: admin.userId });
   await setOnline(true);
