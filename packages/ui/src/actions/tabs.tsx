@@ -78,7 +78,7 @@ const useStyles = makeStyles(({ color, size, isOffice }) => ({
     borderWidth: 1,
     borderBottomWidth: 1,
     borderRadius: size.radius,
-    minWidth: size.control,
+    minWidth: '18%',
   },
   selectedKey: { borderColor: color.action, backgroundColor: color.surface },
   label: { fontWeight: '500' },
