@@ -9,7 +9,7 @@ beforeAll(async () => {
 });
 afterAll(() => database.close());
 
-test.each([1, 2, 3, 4])('seed %i loses, doubles and leaks nothing', async (seed) => {
+test.each([1, 2, 3, 1045])('seed %i loses, doubles and leaks nothing', async (seed) => {
   const { operations, shifts } = await simulate(database.db, seed);
   expect(operations).toBeGreaterThan(60);
   expect(shifts).toBeGreaterThan(10);
