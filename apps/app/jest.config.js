@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const support = (name) => `<rootDir>/../../tests/support/${name}`;
 
 const project = (platform) => ({
@@ -22,4 +24,6 @@ module.exports = {
   testTimeout: 180_000,
   // The query cache keeps timers of minutes, which no test should be made to wait for.
   forceExit: true,
+  // The default would leave one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
 };

@@ -17,6 +17,8 @@ const server = await startServer(readSettings({ PORT: '0', DATA_DIR, ...push }))
 const phones = new Map();
 
 const firms = createServer(async ({ url }, response) => {
+  // A test that is busy compiling would not notice an idle connection being closed, and would then use it.
+  response.setHeader('connection', 'close');
   if (phones.has(url)) return response.end(JSON.stringify(phones.get(url)));
   const admin = await setUpFirm(server);
   const worker = await addWorker(server, admin);
