@@ -2,7 +2,7 @@ import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, expect, test } from 'vitest';
 import { allSent } from '../support/browser';
 import { openPhoneAt } from '../support/clock';
-import { press } from '../support/gestures';
+import { press, see } from '../support/gestures';
 import { startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
 
@@ -13,16 +13,16 @@ test('clocking out after 2 hours with a break of 30 minutes submits 90 minutes',
   const admin = await setUpFirm(server);
   const worker = await addWorker(server, admin);
   const { page } = await openPhoneAt(server, worker, '2026-03-02T07:00:00+01:00');
-  await page.getByText('No hours in this week').waitFor();
+  await see(page, 'No hours in this week');
 
   await press(page, 'Clock in');
-  await page.getByText('Clocked in since 07:00').waitFor();
+  await see(page, 'Clocked in since 07:00');
   await page.clock.setFixedTime('2026-03-02T09:00:00+01:00');
   await page.getByRole('radio', { name: '30' }).click();
-  await page.getByText('1:30 h after the break').waitFor();
+  await see(page, '1:30 h after the break');
   await press(page, 'Clock out');
 
-  await page.getByText('Saved 1:30 h: 07:00–09:00 · 30 min break').waitFor();
+  await see(page, 'Saved 1:30 h: 07:00–09:00 · 30 min break');
   await page.getByRole('button', { name: /07:00–09:00.*1:30\sh.*Submitted/ }).waitFor();
   await allSent(page);
   expect(await admin.rows(timeEntry)).toMatchObject([

@@ -2,7 +2,7 @@ import { chatMessage } from '@trades/domain/chat/message';
 import { afterAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
 import { messageIn, sayMany } from '../support/chat';
-import { press } from '../support/gestures';
+import { press, see } from '../support/gestures';
 import { siteFor } from '../support/media';
 import { picture } from '../support/pictures';
 import { eventually, startTestServer } from '../support/server';
@@ -20,7 +20,7 @@ test('a message that is sent offline is pending, and is delivered to the admin o
   const phone = await openApp(server, worker, PHONE, `/projects/${projectId}?tab=chat`);
   const { page: site } = phone;
   const { page: office } = await openApp(server, admin, DESK, `/projects/${projectId}`);
-  await site.getByText('No messages yet').waitFor();
+  await see(site, 'No messages yet');
   await phone.goOffline();
 
   await composerIn(site).fill('The cable is <b>short</b>');

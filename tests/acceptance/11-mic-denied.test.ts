@@ -1,7 +1,7 @@
 import { report, reportRecording } from '@trades/domain/reports/report';
 import { afterAll, expect, test } from 'vitest';
 import { allSent, openApp } from '../support/browser';
-import { press } from '../support/gestures';
+import { press, see } from '../support/gestures';
 import { siteFor } from '../support/media';
 import { PHONE_WITH_MICROPHONE, recordedFor } from '../support/microphone';
 import { eventually, startTestServer } from '../support/server';
@@ -23,8 +23,8 @@ test('11: a denied microphone is explained and nothing is recorded, until it is 
   const { page, context } = await openApp(server, worker, DENIED, `/projects/${projectId}?tab=reports`);
 
   await press(page, 'Voice report');
-  await page.getByText('The microphone is not allowed').waitFor();
-  await page.getByText(/site settings.*set Microphone to Allow/).waitFor();
+  await see(page, 'The microphone is not allowed');
+  await see(page, /site settings.*set Microphone to Allow/);
   expect(await page.getByRole('button', { name: 'Start recording' }).count()).toBe(0);
   await press(page.getByRole('dialog'), 'Close');
   await allSent(page);
@@ -32,7 +32,7 @@ test('11: a denied microphone is explained and nothing is recorded, until it is 
 
   await press(page, 'Write a report');
   await press(page, 'Record');
-  await page.getByText('The microphone is not allowed').waitFor();
+  await see(page, 'The microphone is not allowed');
   await context.grantPermissions(['microphone']);
   await press(page, 'Try again');
   await recordedFor(page, 1);

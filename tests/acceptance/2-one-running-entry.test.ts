@@ -2,7 +2,7 @@ import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, expect, test } from 'vitest';
 import { allSent } from '../support/browser';
 import { openPhoneAt, planProject } from '../support/clock';
-import { press } from '../support/gestures';
+import { press, see } from '../support/gestures';
 import { startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
 
@@ -16,7 +16,7 @@ test('a second clock-in is blocked, and shows the running entry', async () => {
   const kitchenId = await planProject(admin, worker, 'Kitchen', '2026-03-02');
   const { page } = await openPhoneAt(server, worker, '2026-03-02T07:00:00+01:00');
   await press(page, 'Clock in');
-  await page.getByText('Clocked in since 07:00').waitFor();
+  await see(page, 'Clocked in since 07:00');
   expect(await page.getByRole('button', { name: 'Clock in' }).count()).toBe(0);
 
   await page.clock.setFixedTime('2026-03-02T08:15:00+01:00');
@@ -27,7 +27,7 @@ test('a second clock-in is blocked, and shows the running entry', async () => {
     .waitFor();
   await press(page, 'Clock in');
   const blocked = page.getByRole('dialog', { name: 'You are already clocked in' });
-  for (const text of ['Kitchen', 'Clocked in since 07:00', '1:15:00']) await blocked.getByText(text).waitFor();
+  for (const text of ['Kitchen', 'Clocked in since 07:00', '1:15:00']) await see(blocked, text);
   await press(blocked, 'Keep the clock running');
 
   await allSent(page);

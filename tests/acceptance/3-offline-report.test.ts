@@ -3,7 +3,7 @@ import { photo } from '@trades/domain/media/photo';
 import { report, reportItem, reportRecording } from '@trades/domain/reports/report';
 import { afterAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, signIn } from '../support/browser';
-import { press } from '../support/gestures';
+import { press, see } from '../support/gestures';
 import { hashOf, siteFor } from '../support/media';
 import { PHONE_WITH_MICROPHONE, recordedFor } from '../support/microphone';
 import { picture } from '../support/pictures';
@@ -53,7 +53,7 @@ test(`3: a voice report with two ${hasSamples ? 'real' : 'drawn (no samples here
   const waitingPhotos = page.getByRole('img', { name: 'Not uploaded yet', exact: true });
   await waitingPhotos.nth(1).waitFor();
   await press(page, 'Submit');
-  await page.getByText('To write up').waitFor();
+  await see(page, 'To write up');
   await page.getByRole('img', { name: 'Recording not uploaded yet' }).waitFor();
   expect(await admin.rows(report)).toEqual([]);
 

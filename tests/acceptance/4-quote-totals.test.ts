@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { DESK, openApp } from '../support/browser';
 import { HOUSE_OWNER } from '../support/drafts';
 import { editorOn } from '../support/editor';
+import { see } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { setUpFirm } from '../support/server-builders';
 
@@ -25,7 +26,7 @@ test('10 m² at 25.00 and 2 pieces at 40.00 make 330.00 net, 62.70 VAT and 392.7
     expect((await editor.totals()).join(' ')).toMatch(/^Net total \D*330.00.* VAT 19%.*62.70.* Total \D*392.70\D*$/),
   );
   const paper = page.getByRole('document', { name: 'Angebot' });
-  await paper.getByText('392,70 €').waitFor();
+  await see(paper, '392,70 €');
   expect((await paper.innerText()).replace(/\s+/g, ' ')).toContain(
     '1 Wand streichen 10 m² 25,00 250,00 2 Tür lackieren 2 Stk. 40,00 80,00',
   );

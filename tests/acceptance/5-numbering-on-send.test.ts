@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { DESK, openApp } from '../support/browser';
 import { HOUSE_OWNER } from '../support/drafts';
 import { editorOn } from '../support/editor';
+import { see } from '../support/gestures';
 import { readPdf } from '../support/pdf';
 import { startTestServer } from '../support/server';
 import { setUpFirm } from '../support/server-builders';
@@ -36,7 +37,7 @@ test('two invoices drafted offline get consecutive numbers when they are sent, a
   await browser.goOffline();
   await draft('10');
   await send();
-  await page.getByText('Will be sent when online').waitFor();
+  await see(page, 'Will be sent when online');
   expect(await page.getByRole('main').innerText()).not.toContain('RE-');
   await draft('20');
   expect(await admin.rows(document)).toEqual([]);

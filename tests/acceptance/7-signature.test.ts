@@ -6,7 +6,7 @@ import { signature } from '@trades/domain/signatures/signature';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
-import { press } from '../support/gestures';
+import { press, see } from '../support/gestures';
 import { siteFor } from '../support/media';
 import { rowsWithFiles, TEXT, writeReport } from '../support/reports';
 import { eventually, startTestServer } from '../support/server';
@@ -35,7 +35,7 @@ test('7: a signature and its name show on the report, under what the customer sa
   await drawSignature(page);
   await press(page, 'Clear');
   await press(page, 'Sign');
-  await page.getByText('Please sign in the white field first.').waitFor();
+  await see(page, 'Please sign in the white field first.');
   await drawSignature(page);
   await page.setViewportSize({ width: 844, height: 390 });
   await press(page, 'Sign');

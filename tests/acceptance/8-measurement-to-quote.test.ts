@@ -2,7 +2,7 @@ import { documentLine, inOrder } from '@trades/domain/invoicing/line';
 import { measurementRow } from '@trades/domain/measurements/measurement';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
-import { box, choose, fillBoxes, press } from '../support/gestures';
+import { box, choose, fillBoxes, press, see } from '../support/gestures';
 import { addSite } from '../support/measurements';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
@@ -43,11 +43,11 @@ test('8: rows that a worker measured with no signal become a quote with the same
 
   await choose(page, 'Actions for Floor', 'Move up');
   await choose(page, 'Actions for Walls', 'Delete');
-  await page.getByText('32,04').waitFor();
+  await see(page, '32,04');
   await press(page, 'Undo');
-  await page.getByText('66,75').waitFor();
+  await see(page, '66,75');
   await page.reload();
-  await page.getByText('66,75').waitFor();
+  await see(page, '66,75');
   await phone.goOnline();
   await allSent(page);
 

@@ -15,7 +15,7 @@ import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openBrowser, PHONE } from '../support/browser';
 import { HOUSE_OWNER, item } from '../support/drafts';
-import { press } from '../support/gestures';
+import { press, see } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, PASSWORD, setUpFirm } from '../support/server-builders';
 
@@ -110,7 +110,7 @@ async function openProject(person, device) {
   const look = async () => screens.push(await page.locator('body').ariaSnapshot());
   await look();
   await press(page, 'Projects', 'link');
-  await page.getByText(HOUSE_OWNER.name).waitFor();
+  await see(page, HOUSE_OWNER.name);
   await look();
   await page.getByText('Stairwell').click();
   await page.getByLabel('New task').waitFor();
@@ -152,7 +152,7 @@ test('a worker sees no price or document, and their browser never receives one',
   await page.getByRole('checkbox', { name: 'Buy masking tape' }).waitFor();
   await look();
   await page.goto(`/documents/${invoice.id}`);
-  await page.getByText('Only the office can open this page').waitFor();
+  await see(page, 'Only the office can open this page');
   await look();
   expect(found(markers, seen())).toEqual([]);
   expect(seen()).not.toMatch(/€|price|quote|invoice|document|billed/i);
@@ -168,7 +168,7 @@ test('the same recording finds every marker when the office signs in', async () 
   const { page, look, received, seen } = await openProject(admin, DESK);
   await changePricesWhileOpen(page);
   await page.getByRole('tab', { name: 'Documents' }).click();
-  await page.getByText(invoice.number).waitFor();
+  await see(page, invoice.number);
   await look();
 
   expect(found(markers, await received())).toEqual(markers);

@@ -1,7 +1,7 @@
 import { company } from '@trades/domain/company/company';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, openBrowser } from '../support/browser';
-import { press } from '../support/gestures';
+import { press, see } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { setUpFirm } from '../support/server-builders';
 
@@ -19,13 +19,13 @@ test('the app opens with no network, and hears of changes once it is back', asyn
 
   const page = await browser.launch({ offline: true });
   await page.goto('/more');
-  await page.getByText('Office · Malerbetrieb Brandt').waitFor();
+  await see(page, 'Office · Malerbetrieb Brandt');
 
   const listening = page.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived'));
   await browser.goOnline();
   await listening;
   await admin.patch(company, admin.companyId, { name: 'Brandt & Töchter' });
-  await page.getByText('Office · Brandt & Töchter').waitFor();
+  await see(page, 'Office · Brandt & Töchter');
 });
 
 test('an open page goes on working once an update has taken its chunks away', async () => {
@@ -74,5 +74,5 @@ test('no script can read a token, and signing out ends the cookie’s session', 
 test('over plain HTTP under another name, the app says that it needs HTTPS', async () => {
   const { page } = await openBrowser(server, { ...DESK, args: ['--host-resolver-rules=MAP office.test 127.0.0.1'] });
   await page.goto(`http://office.test:${server.settings.port}/`);
-  await page.getByText('This address needs HTTPS').waitFor();
+  await see(page, 'This address needs HTTPS');
 });

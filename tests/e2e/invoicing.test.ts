@@ -11,6 +11,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { DESK, openApp } from '../support/browser';
 import { HOUSE_OWNER, item } from '../support/drafts';
 import { editorOn } from '../support/editor';
+import { see } from '../support/gestures';
 import { readPdf } from '../support/pdf';
 import { eventually, startTestServer } from '../support/server';
 import { newAddress, setUpFirm } from '../support/server-builders';
@@ -91,12 +92,12 @@ test('sending names what is wrong, shows a refusal and a failed mail, and ends i
 
   await editor.cell(1, 'Unit price').fill('2o');
   await editor.button('Send').click();
-  await dialog.getByText('No mail server is set up').waitFor();
+  await see(dialog, 'No mail server is set up');
   await admin.call(saveSmtp, smtp.settings);
   await dialog.getByLabel('Customer’s e-mail').fill(inbox);
   await dialog.getByLabel('Date of work', { exact: true }).fill('28.2.25');
   await editor.button('Send invoice').click();
-  await dialog.getByText('Nothing was issued').waitFor();
+  await see(dialog, 'Nothing was issued');
   await dialog.getByRole('listitem').filter({ hasText: 'Item 1: Enter a number.' }).getByRole('button').click();
   await editor.cell(1, 'Unit price').and(page.locator(':focus')).fill('20');
 
@@ -113,7 +114,7 @@ test('sending names what is wrong, shows a refusal and a failed mail, and ends i
   await page.keyboard.press('Enter');
   await editor.button('Send').click();
   await editor.button('Send invoice').click();
-  await page.getByText('The mail server refused the recipient’s address.').waitFor();
+  await see(page, 'The mail server refused the recipient’s address.');
   await editor.button('Send again').click();
   await editor.button('Send').click();
   const { attachments } = await smtp.waitForMail(inbox);
@@ -138,7 +139,7 @@ test('a printed quote is accepted, billed with approved hours under the firm’s
   await editor.button('Change: Next invoice').click();
   await page.getByLabel('Running number').fill('120');
   await page.keyboard.press('Enter');
-  await page.getByText(/^RE-\d{4}-0120$/).waitFor();
+  await see(page, /^RE-\d{4}-0120$/);
 
   await page.goto(path);
   await issueAndPrint(/AN-\d{4}-0001\.pdf/);
@@ -164,7 +165,7 @@ test('a printed quote is accepted, billed with approved hours under the firm’s
   await editor.button('Record payment').click();
   await page.getByLabel('Amount', { exact: true }).fill('100');
   await page.keyboard.press('Enter');
-  await page.getByText(/320.71/).waitFor();
+  await see(page, /320.71/);
   await editor.choose('Actions for this payment', 'Reverse payment');
   await page.getByText('Reversed', { exact: true }).waitFor();
   await editor.button('Record payment').click();
@@ -203,5 +204,5 @@ test('a draft is printed, copied with its last key, declined once issued, and de
   await editor.choose('More actions', 'Mark as declined');
   await eventually(async () => expect(await admin.rows(document)).toMatchObject([{ status: 'declined' }]));
   await page.getByRole('link', { name: 'Invoices' }).click();
-  await page.getByText('No invoices yet').waitFor();
+  await see(page, 'No invoices yet');
 });

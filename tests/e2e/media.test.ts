@@ -9,6 +9,7 @@ import { task } from '@trades/domain/projects/task';
 import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE, signIn } from '../support/browser';
+import { see } from '../support/gestures';
 import { createAttachment, createPhoto, hashOf, pdfOf, siteFor, upload } from '../support/media';
 import { picture, sidewaysWithGps } from '../support/pictures';
 import { createTestStorage } from '../support/postgres';
@@ -89,7 +90,7 @@ test(`50 photos queued offline outlive a killed browser, and arrive once, uprigh
     'Choose photos',
     given.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
   );
-  await browser.page.getByText(/^Adding/).waitFor();
+  await see(browser.page, /^Adding/);
   await browser.page.getByText('Take photo').waitFor({ timeout: 180_000 });
   await browser.kill();
 
@@ -230,7 +231,7 @@ test('a file that is too large, cut off or no PDF is refused in words, and holds
   for (const [name, bytes] of Object.entries(contents)) await writeFile(pathOf(name), bytes);
   const { page } = await openApp(server, admin, DESK, tab('plans'));
   await choose(page, 'Attach files', Object.keys(contents).map(pathOf));
-  await page.getByText('Huge.pdf was not added. The file is too large. The limit is 50 MB.').waitFor();
+  await see(page, 'Huge.pdf was not added. The file is too large. The limit is 50 MB.');
 
   await page.getByRole('link', { name: '2 need attention' }).click();
   await eventually(async () => expect((await filesOnServer(admin, attachment)).at(-1).bytes).toHaveLength(9000));
@@ -268,7 +269,7 @@ test('the office sees a photo arrive, captions it, draws on it, and takes a dele
   await press(page, 'Done');
   await press(page, 'More actions');
   await page.getByRole('menuitem', { name: 'Delete' }).click();
-  await page.getByText('Photo deleted').waitFor();
+  await see(page, 'Photo deleted');
   await press(page, 'Undo');
   await page.getByRole('dialog', { name: '1 of 2' }).waitFor();
   await page.keyboard.press('Escape');

@@ -7,7 +7,7 @@ import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
 import { HOUSE_OWNER } from '../support/drafts';
-import { choose, press, select } from '../support/gestures';
+import { choose, press, see, select } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
 
@@ -43,7 +43,7 @@ test('offline, the office makes a project with a new customer, gives out tasks a
   await page.getByLabel('Start', { exact: true }).fill('2031-03-10');
   await page.getByLabel('End', { exact: true }).fill('2031-03-07');
   await page.keyboard.press('Enter');
-  await page.getByText('The project cannot end before it starts.').waitFor();
+  await see(page, 'The project cannot end before it starts.');
   await page.getByLabel('End', { exact: true }).fill('2031-03-21');
   await page.keyboard.press('Enter');
 
@@ -53,7 +53,7 @@ test('offline, the office makes a project with a new customer, gives out tasks a
   await press(page, 'Suggested tasks');
   await page.getByRole('checkbox', { name: 'Paint ceilings' }).click();
   await press(page, 'Add 6 tasks');
-  await page.getByText('6 tasks added').waitFor();
+  await see(page, '6 tasks added');
 
   await page.getByRole('tab', { name: 'Crew' }).click();
   await press(page, 'Plan a person');
@@ -66,9 +66,9 @@ test('offline, the office makes a project with a new customer, gives out tasks a
   await page.getByRole('button', { name: /Jonas Weber.*2 days/ }).waitFor();
 
   await page.getByRole('link', { name: 'Bäckerei Müller' }).click();
-  await page.getByText('Gets its number when online').waitFor();
+  await see(page, 'Gets its number when online');
   await browser.goOnline();
-  await page.getByText('Customer no. 10001').waitFor();
+  await see(page, 'Customer no. 10001');
   await allSent(page);
   await holds(admin, customer, [{ kind: 'business', vatId: 'DE123456789' }]);
   await holds(admin, project, [{ title: 'Shop front', siteAddress: 'Altweg 1, Köln', endDate: '2031-03-21' }]);
@@ -112,7 +112,7 @@ test('searching ignores case and accents, and deleting keeps whatever has histor
   await page.getByRole('searchbox').fill('cafe');
   await page.getByRole('row', { name: 'Café Weiß' }).click();
   await choose(page, 'More actions', 'Delete');
-  await page.getByText('Archived instead').waitFor();
+  await see(page, 'Archived instead');
   await holds(admin, customer, [{ name: 'Café Weiß', archived: true }]);
   await page.getByRole('radio', { name: 'Archived' }).click();
   await page.getByRole('row', { name: 'Café Weiß' }).waitFor();
@@ -128,7 +128,7 @@ test('Today shows a worker their own site and tasks, and the office who works an
   const projectId = await admin.create(project, { customerId, title: 'Stairwell', siteAddress: 'Hof 3 & 4, Köln' });
   await admin.create(project, { customerId, title: 'Garage' });
   const { page } = await openApp(server, worker, PHONE, '/projects');
-  await page.getByText('No assignments yet').waitFor();
+  await see(page, 'No assignments yet');
 
   // Tomorrow too, in case midnight passes during the test.
   for (const ms of [Date.now(), Date.now() + 86_400_000]) {
@@ -154,9 +154,9 @@ test('Today shows a worker their own site and tasks, and the office who works an
     endedAt: '2025-02-28T09:00:00.000Z',
   });
   const { page: desk } = await openApp(server, admin);
-  await desk.getByText(/^since \d/).waitFor();
+  await see(desk, /^since \d/);
   await desk.getByRole('link', { name: 'Stairwell Jonas Weber', exact: true }).waitFor();
   await desk.getByRole('link', { name: '1 time entry to approve' }).click();
   await desk.waitForURL(/approvals\?week=2025-02-24/);
-  await desk.getByText('08:00–10:00').waitFor();
+  await see(desk, '08:00–10:00');
 });

@@ -1,7 +1,7 @@
 import { company } from '@trades/domain/company/company';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
-import { press } from '../support/gestures';
+import { press, see } from '../support/gestures';
 import { startTestServer } from '../support/server';
 import { setUpFirm } from '../support/server-builders';
 
@@ -26,11 +26,11 @@ test('a change waits while offline, and once refused can be fixed, tried again o
     await prefix.fill(value);
     await prefix.press('Enter');
     await page.getByRole('link', { name: '1 waiting' }).click();
-    await row.getByText('Malerbetrieb Brandt').waitFor();
+    await see(row, 'Malerbetrieb Brandt');
     await page.getByRole('status').getByText('Offline', { exact: true }).waitFor();
     await setQuotePrefix(value);
     await browser.goOnline();
-    await row.getByText(`The prefix ${value} is used twice`).waitFor();
+    await see(row, `The prefix ${value} is used twice`);
   }
 
   await collide('AA');
@@ -56,19 +56,19 @@ test('a change waits while offline, and once refused can be fixed, tried again o
   await collide('DD');
   await press(row, 'Discard');
   await press(page.getByRole('dialog'), 'Discard');
-  await page.getByText('Nothing is waiting').waitFor();
+  await see(page, 'Nothing is waiting');
   expect(await storedPrefix()).toBe('CC');
 });
 
 test('the list tells a failing server and an outdated app from being offline', async () => {
   const { page } = await openApp(server, await setUpFirm(server), { ...DESK, serviceWorkers: 'block' }, '/sync');
-  await page.getByText('Last complete sync').waitFor();
+  await see(page, 'Last complete sync');
   for (const [status, sentence] of [
     [503, 'The server has a problem'],
     [426, 'The app needs an update'],
   ]) {
     await page.route(/sync\/pull/, (route) => route.fulfill({ status }));
     await press(page, 'Sync now');
-    await page.getByText(sentence).waitFor();
+    await see(page, sentence);
   }
 });

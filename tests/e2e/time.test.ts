@@ -5,7 +5,7 @@ import { timeEntry } from '@trades/domain/time/time-entry';
 import { afterAll, expect, test } from 'vitest';
 import { allSent, DESK, openApp, PHONE } from '../support/browser';
 import { openPhoneAt, planProject } from '../support/clock';
-import { fillBoxes, press } from '../support/gestures';
+import { fillBoxes, press, see } from '../support/gestures';
 import { eventually, startTestServer } from '../support/server';
 import { addWorker, setUpFirm } from '../support/server-builders';
 
@@ -38,17 +38,17 @@ test('a timer forgotten for 340 hours asks for its real end, and does not block 
   const { worker, serverHas } = await openFirm();
   const { page } = await openPhoneAt(server, worker, '2027-01-04T07:00:00+01:00');
   await press(page, 'Clock in');
-  await page.getByText('Clocked in since 07:00').waitFor();
+  await see(page, 'Clocked in since 07:00');
 
   await page.clock.setFixedTime('2027-01-18T11:00:00+01:00');
-  await page.getByText('When did work really end?').waitFor();
+  await see(page, 'When did work really end?');
   await press(page, 'Clock in');
-  await page.getByText('Clocked in since 11:00').waitFor();
+  await see(page, 'Clocked in since 11:00');
   await serverHas([{ status: 'needs_review', endedAt: null }, { status: 'running' }]);
 
   await press(page, 'Enter the end');
   await press(page, 'Save');
-  await page.getByText('Enter when the work ended.').waitFor();
+  await see(page, 'Enter when the work ended.');
   await fillBoxes(page, { End: '16' });
   await page.getByRole('dialog').getByRole('radio', { name: '30' }).click();
   await press(page, 'Save');
@@ -60,12 +60,12 @@ test('a clock-out with no worked minutes offers to discard the start, or to shor
   const { page } = await openPhoneAt(server, worker, '2026-03-02T07:00:00+01:00');
   for (const name of ['Clock in', 'Clock out', 'Discard the start', 'Clock in']) await press(page, name);
   await page.getByRole('radio', { name: '45' }).click();
-  await page.getByText('0:00 h after the break').waitFor();
+  await see(page, '0:00 h after the break');
 
   await page.clock.setFixedTime('2026-03-02T07:40:00+01:00');
   await press(page, 'Clock out');
   const dialog = page.getByRole('dialog');
-  await dialog.getByText('the break takes up all the time').waitFor();
+  await see(dialog, 'the break takes up all the time');
   await dialog.getByRole('radio', { name: '15' }).click();
   await press(dialog, 'Clock out');
   await serverHas([{ status: 'submitted', minutes: 25 }]);
@@ -77,7 +77,7 @@ test('rejected hours are corrected, submitted again, and approved with their wee
   const { page: phone } = await openApp(server, worker, PHONE, '/time?week=2026-03-23');
   await press(phone, 'Add hours');
   await fillBoxes(phone, { Date: '28/03/2026', Start: '22', End: '6' });
-  await phone.getByText('On the next day').waitFor();
+  await see(phone, 'On the next day');
   await press(phone, 'Save');
 
   const { page: desk } = await openApp(server, admin, DESK, '/approvals?week=2026-03-30');
@@ -87,15 +87,15 @@ test('rejected hours are corrected, submitted again, and approved with their wee
   await fillBoxes(desk, { Reason: 'You left at three.' });
   await desk.keyboard.press('Enter');
 
-  await phone.getByText('You left at three.').waitFor();
+  await see(phone, 'You left at three.');
   await press(phone, 'Correct');
   await press(phone, 'Submit again');
-  await phone.getByText('Change the hours, or answer in the note').waitFor();
+  await see(phone, 'Change the hours, or answer in the note');
   await fillBoxes(phone, { End: '15:00' });
   await press(phone, 'Submit again');
 
   await press(desk, 'Approve the week (2)');
-  await desk.getByText('2 entries approved, 14:30 h').waitFor();
+  await see(desk, '2 entries approved, 14:30 h');
   await press(desk, 'Undo');
   await press(desk, 'Approve the week (2)');
   await serverHas([
@@ -104,9 +104,9 @@ test('rejected hours are corrected, submitted again, and approved with their wee
   ]);
 
   await press(phone, /07:00–15:00.*Approved/);
-  await phone.getByText('Approved hours are locked').waitFor();
+  await see(phone, 'Approved hours are locked');
   await phone.getByRole('dialog').getByText('End: 16:00 → 15:00').waitFor();
-  await phone.getByText(`Changed by ${worker.name}`).waitFor();
+  await see(phone, `Changed by ${worker.name}`);
   expect(await phone.getByRole('textbox').count()).toBe(0);
 });
 
@@ -135,7 +135,7 @@ test('an offline edit of hours that were approved meanwhile reaches the office a
 
   await phone.page.getByRole('link', { name: /1 needs attention/ }).waitFor();
   await phone.page.goto(`/time?fix=${corrections[0].id}`);
-  await phone.page.getByText('Correction accepted').waitFor();
+  await see(phone.page, 'Correction accepted');
   await press(phone.page.getByRole('dialog'), 'Close');
   await allSent(phone.page);
 });
@@ -149,13 +149,13 @@ test('a clock-in that the screen has shown survives a browser that is killed at 
   await allSent(phone.page);
   await phone.goOffline();
   await press(phone.page, 'Clock in');
-  await phone.page.getByText('Clocked in since').waitFor();
+  await see(phone.page, 'Clocked in since');
   await phone.kill();
   await serverHas([]);
 
   const page = await phone.launch();
   await page.goto('/time');
-  await page.getByText('Clocked in since').waitFor();
+  await see(page, 'Clocked in since');
   await allSent(page);
   await serverHas([{ status: 'running' }]);
 });
@@ -170,14 +170,14 @@ test('a day of travel, a break and two jobs reaches the office, which sees warni
   async function tap(time, name, shown) {
     await page.clock.setFixedTime(at(time));
     await press(page, name);
-    await page.getByText(shown).waitFor();
+    await see(page, shown);
   }
   await phone.goOffline();
   await tap('06:00', 'Start travel', 'Travelling since 06:00');
   await tap('06:45', 'Start work', 'Clocked in since 06:45');
   await tap('12:10', 'Start break', 'On a break since 12:10');
   await page.reload();
-  await page.getByText('30 minutes of break are due, and 0 count so far').waitFor();
+  await see(page, '30 minutes of break are due, and 0 count so far');
   await tap('12:42', 'End break', '5:25 h after the break');
   await tap('14:00', 'Switch to Roof', 'Clocked in since 14:00');
   await tap('16:00', 'Start break', 'On a break since 16:00');
@@ -192,7 +192,7 @@ test('a day of travel, a break and two jobs reaches the office, which sees warni
   await serverHas(day);
 
   const { page: desk } = await openApp(server, admin, DESK, '/approvals?week=2026-03-02');
-  await desk.getByText('includes 0:45 h of travel').waitFor();
+  await see(desk, 'includes 0:45 h of travel');
   await desk.getByRole('row', { name: /Roof.*Short break/ }).waitFor();
   await press(page, /14:00–16:00/);
   await press(page, 'Delete');
@@ -204,7 +204,7 @@ test('a day of travel, a break and two jobs reaches the office, which sees warni
   await press(desk, 'Add hours');
   for (const name of ['Everyone', /^Mon/, /^Tue/]) await desk.getByRole('checkbox', { name }).click();
   await fillBoxes(desk, { Start: '8', End: '12' });
-  await desk.getByText('1 entry is left out').waitFor();
+  await see(desk, '1 entry is left out');
   await press(desk, 'Save');
   const added = { minutes: 240, enteredBy: admin.userId };
   await serverHas([day[0], day[1], { ...added, userId: admin.userId }, day[2], added, added]);

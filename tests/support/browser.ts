@@ -10,6 +10,10 @@ import { PASSWORD } from './server-builders';
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
 export const DESK = { viewport: { width: 1440, height: 900 } };
 
+function keepAccount(account) {
+  if (location.protocol === 'http:' && !localStorage.getItem('account')) localStorage.setItem('account', account);
+}
+
 /**
  * One person's browser, with a profile on disk that outlives `close`. It is cleared away when the
  * test ends, and an uncaught error in a page fails the test.
@@ -17,6 +21,7 @@ export const DESK = { viewport: { width: 1440, height: 900 } };
 export async function openBrowser(server, options = DESK) {
   const profile = mkdtempSync(join(tmpdir(), 'trades-browser-'));
   const errors = [];
+  let account;
 
   const browser = {
     async launch(more = {}) {
@@ -25,11 +30,16 @@ export async function openBrowser(server, options = DESK) {
       const args = ['--disable-gpu', ...(options.args ?? [])];
       browser.context = await chromium.launchPersistentContext(profile, { ...defaults, ...options, ...more, args });
       browser.context.on('weberror', (error) => errors.push(error.error()));
+      // Chromium writes localStorage seconds later, and under load it can exit first. A person's visit is longer.
+      if (account) await browser.context.addInitScript(keepAccount, account);
       [browser.page] = browser.context.pages();
       return browser.page;
     },
 
-    close: () => browser.context.close(),
+    async close() {
+      account = await browser.page.evaluate(() => localStorage.getItem('account'));
+      await browser.context.close();
+    },
 
     /** Ends this browser's own process at once, as a flat battery would. */
     async kill() {
@@ -53,7 +63,7 @@ export async function openBrowser(server, options = DESK) {
   onTestFinished(async ({ task }) => {
     const path = `test-results/${task.name.replace(/\W+/g, '-').slice(0, 60)}-${profile.slice(-6)}.png`;
     if (task.result?.state === 'fail') await browser.page.screenshot({ path, timeout: 5000 }).catch(() => {});
-    await browser.close();
+    await browser.context.close();
     rmSync(profile, { recursive: true, force: true, maxRetries: 5 });
     expect(errors).toEqual([]);
   });
