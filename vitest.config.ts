@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 
 const DATABASE_TESTS = ['{apps/server,tests}/**/*.db.test.ts'];
 const slow = { testTimeout: 120_000, hookTimeout: 120_000 };
+// Loading the server's libraries anew for each file would take longer than most files' tests.
+const withServer = { ...slow, isolate: false, setupFiles: 'tests/support/fresh-file.ts' };
 
 export default defineConfig({
   test: {
@@ -17,11 +19,16 @@ export default defineConfig({
           ...slow,
         },
       },
-      { test: { name: 'embedded', include: DATABASE_TESTS, ...slow } },
+      { test: { name: 'embedded', include: DATABASE_TESTS, ...withServer } },
       {
-        test: { name: 'postgres', include: DATABASE_TESTS, globalSetup: 'tests/support/postgres-cluster.ts', ...slow },
+        test: {
+          name: 'postgres',
+          include: DATABASE_TESTS,
+          globalSetup: 'tests/support/postgres-cluster.ts',
+          ...withServer,
+        },
       },
-      { test: { name: 'chromium', include: ['tests/{acceptance,e2e}/**/*.test.ts'], ...slow } },
+      { test: { name: 'chromium', include: ['tests/{acceptance,e2e}/**/*.test.ts'], ...withServer } },
     ],
   },
 });

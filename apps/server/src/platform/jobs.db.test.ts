@@ -10,6 +10,7 @@ vi.mock('node:timers/promises', async (original) => {
   const timers = await original();
   return { ...timers, setTimeout: (_ms, ...rest) => timers.setTimeout(2 ** 30, ...rest) };
 });
+afterAll(() => vi.doUnmock('node:timers/promises'));
 
 const postgres = await openTestDatabase();
 const { db } = postgres;
