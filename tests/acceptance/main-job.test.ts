@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { allSent, DESK, openBrowser, PHONE } from '../support/browser';
 import { trades } from '../support/command';
 import { editorOn } from '../support/editor';
@@ -12,9 +12,13 @@ import { PASSWORD } from '../support/server-builders';
 import { startSmtpListener } from '../support/smtp';
 
 // Everything here happens through the built command on an empty folder, and through the screens.
-const DATA_DIR = mkdtempSync(join(tmpdir(), 'trades-main-job-'));
-const smtp = await startSmtpListener();
-afterAll(() => smtp.close().finally(() => rmSync(DATA_DIR, { recursive: true })));
+let DATA_DIR;
+let smtp;
+beforeEach(async ({ onTestFinished }) => {
+  DATA_DIR = mkdtempSync(join(tmpdir(), 'trades-main-job-'));
+  smtp = await startSmtpListener();
+  onTestFinished(() => smtp.close().finally(() => rmSync(DATA_DIR, { recursive: true })));
+});
 
 const go = (page, name) => page.getByRole('navigation').getByRole('link', { name }).click();
 
